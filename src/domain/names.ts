@@ -1,0 +1,18 @@
+export const MAX_NAME_LENGTH = 60;
+
+const LINE_BREAKS_AND_CONTROL_CHARACTERS = /\s*[\p{Cc}\u2028\u2029][\s\p{Cc}]*/gu;
+
+/** Replaces each pasted line break or tab with one space, and trims the result. */
+export function normalizeName(text: string): string {
+  return text.replace(LINE_BREAKS_AND_CONTROL_CHARACTERS, ' ').trim();
+}
+
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+/** Shortens `name` by whole code points, so that the result is at most MAX_NAME_LENGTH long. */
+export function appendNameSuffix(name: string, suffix: string): string {
+  const availableLength = MAX_NAME_LENGTH - countCodePoints(suffix);
+  return Array.from(name).slice(0, availableLength).join('').trimEnd() + suffix;
+}

@@ -1,0 +1,56 @@
+import type { RefObject } from 'react';
+import type { View } from 'react-native';
+
+import type { Catalog } from '@/domain/catalog';
+
+export type SqlValue = string | number | null;
+
+/** Runs one SQL statement and returns its rows as arrays of column values. */
+export type SqlExecutor = (sql: string, params: SqlValue[]) => Promise<unknown[][]>;
+
+export type KeyValueStorage = {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+};
+
+export type SeasonSource = {
+  /** Resolves with the unvalidated response body. Rejects on a timeout, a network error or a non-2xx status. */
+  fetch: () => Promise<unknown>;
+};
+
+export type DeviceLocale = {
+  languageTag: string;
+  regionCode: string | null;
+  currencyCode: string | null;
+};
+
+/** Each function resolves when the user shares or cancels, and rejects when sharing fails. */
+export type Sharing = {
+  shareText: (text: string) => Promise<void>;
+  /** Captures the view as a PNG that is at least `widthPx` wide. */
+  shareViewImage: (viewRef: RefObject<View | null>, options: { fileName: string; widthPx: number }) => Promise<void>;
+  shareJsonFile: (file: { fileName: string; text: string }) => Promise<void>;
+};
+
+export type PickedFile = { sizeBytes: number; readText: () => Promise<string> };
+
+/** Everything that the app takes from its host. Each entry point and each test builds one. */
+export type Services = {
+  openDatabase: () => Promise<SqlExecutor>;
+  keyValueStorage: KeyValueStorage;
+  catalog: Catalog;
+  /** Null when no season server is configured. */
+  seasonSource: SeasonSource | null;
+  isOnline: () => Promise<boolean>;
+  getCurrentDate: () => Date;
+  generateId: () => string;
+  locale: DeviceLocale;
+  sharing: Sharing;
+  /** Opens the system print dialog. Resolves when the user prints or cancels. */
+  printHtml: (html: string) => Promise<void>;
+  /** Resolves with null when the user cancels. */
+  pickFile: () => Promise<PickedFile | null>;
+  /** Keeps the screen on until the returned function is called. */
+  keepScreenAwake: () => () => void;
+};
