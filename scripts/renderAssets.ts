@@ -1,0 +1,38 @@
+// Renders every bitmap under assets/ from the drawings in assets/fruits/source/.
+import { PIECE_SHAPES } from '@/catalog/pieceShapes';
+import { PIECE_STYLES, type PieceStyle } from '@/catalog/pieceStyles';
+
+import { loadDrawing } from './assets/drawings';
+import { writeAsset } from './assets/files';
+import { renderPiece } from './assets/pieces';
+import { renderPortrait } from './assets/portraits';
+
+/** The length of the sprig in the center bowl, in plate radii. */
+const MINT_LENGTH = 0.44;
+
+async function writeFruitBitmaps(fruitId: string, style: PieceStyle): Promise<number> {
+  const drawing = await loadDrawing(fruitId);
+  const piece = await renderPiece(drawing, PIECE_SHAPES[style.shapeName].metrics.full.length);
+  const portrait = await renderPortrait(drawing, style.portrait);
+  const pieceBytes = await writeAsset(`fruits/pieces/${fruitId}.webp`, piece);
+  const portraitBytes = await writeAsset(`fruits/portraits/${fruitId}.webp`, portrait);
+  return pieceBytes + portraitBytes;
+}
+
+async function writeMintBitmap(): Promise<number> {
+  return writeAsset('fruits/pieces/mint.webp', await renderPiece(await loadDrawing('mint'), MINT_LENGTH));
+}
+
+async function renderAssets(): Promise<void> {
+  const byteCounts = await Promise.all([
+    ...Object.entries(PIECE_STYLES).map(([fruitId, style]) => writeFruitBitmaps(fruitId, style)),
+    writeMintBitmap(),
+  ]);
+  const totalBytes = byteCounts.reduce((sum, byteCount) => sum + byteCount, 0);
+  console.log(`Fruit bitmaps: ${totalBytes} bytes`);
+}
+
+renderAssets().catch((error: unknown) => {
+  console.error(error);
+  process.exitCode = 1;
+});
