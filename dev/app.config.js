@@ -1,0 +1,14 @@
+const { expo } = require('../app.json');
+
+module.exports = {
+  name: expo.name,
+  slug: expo.slug,
+  version: expo.version,
+  scheme: expo.scheme,
+  orientation: expo.orientation,
+  userInterfaceStyle: expo.userInterfaceStyle,
+  experiments: expo.experiments,
+  platforms: [...expo.platforms, 'web'],
+  plugins: [['expo-router', { root: '../src/app', sitemap: false }]],
+  web: { output: 'single', favicon: '../assets/app/icon.png' },
+};
