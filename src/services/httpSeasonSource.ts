@@ -1,0 +1,21 @@
+import axios from 'axios';
+
+import { REFRESH_TIMEOUT_MS, SEASON_OVERRIDES_PATH } from '@/domain/seasonOverrides';
+
+import type { SeasonSource } from './types';
+
+export function createHttpSeasonSource(baseUrl: string, timeoutMs: number = REFRESH_TIMEOUT_MS): SeasonSource {
+  return {
+    async fetch() {
+      const response = await axios.get<unknown>(SEASON_OVERRIDES_PATH, {
+        baseURL: baseUrl,
+        // On iOS the `timeout` option restarts whenever data arrives, so it does not limit a slow body.
+        // React Native has no AbortSignal.timeout; the Expo runtime installs it.
+        signal: AbortSignal.timeout(timeoutMs),
+        // React Native sends and stores cookies unless this is false.
+        withCredentials: false,
+      });
+      return response.data;
+    },
+  };
+}
