@@ -1,0 +1,26 @@
+import { getFruit } from './fruit';
+import { sumNumbers } from './numbers';
+import {
+  calculateEdibleWeightsMg,
+  calculatePurchaseUnits,
+  MG_PER_G,
+  type PortionFruit,
+  type PortionPlatter,
+} from './portions';
+
+/** Returns the edible weight that whole purchase units hold beyond `edibleWeightMg`, as an integer. */
+export function calculateFruitSurplusMg(edibleWeightMg: number, fruit: PortionFruit): number {
+  const unitEdibleWeightMg = (fruit.unitWeightG * MG_PER_G * fruit.yieldPct) / 100;
+  return calculatePurchaseUnits(edibleWeightMg, fruit) * unitEdibleWeightMg - edibleWeightMg;
+}
+
+/** Returns the edible weight that is bought for `platter` and not served. */
+export function calculateSurplusWeightG(
+  platter: PortionPlatter,
+  fruitsById: ReadonlyMap<string, PortionFruit>,
+): number {
+  const surplusesMg = Array.from(calculateEdibleWeightsMg([platter], fruitsById), ([fruitId, edibleWeightMg]) =>
+    calculateFruitSurplusMg(edibleWeightMg, getFruit(fruitsById, fruitId)),
+  );
+  return sumNumbers(surplusesMg) / MG_PER_G;
+}
