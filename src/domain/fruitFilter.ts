@@ -40,7 +40,7 @@ export function filterFruits(fruits: Fruit[], { query, inSeasonMonth, category, 
 export function sortByPairing(fruits: Fruit[], ringFruitIds: string[], month: number): Fruit[] {
   const ringFruits = fruits.filter(({ id }) => ringFruitIds.includes(id));
   const otherFruits = fruits.filter(({ id }) => !ringFruitIds.includes(id));
-  const isPairedWithRing = (fruit: Fruit) => ringFruits.some((ringFruit) => arePaired(fruit, ringFruit));
+  const isPairedWithRing = (fruit: Fruit): boolean => ringFruits.some((ringFruit) => arePaired(fruit, ringFruit));
   const pairedFruits = otherFruits.filter(isPairedWithRing);
   const unpairedFruits = otherFruits.filter((fruit) => !isPairedWithRing(fruit));
 

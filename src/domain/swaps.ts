@@ -1,6 +1,7 @@
 import { getFruit, type Fruit, type FruitsById } from './fruit';
 import type { Zone } from './platter';
 import { isInSeason } from './seasons';
+import { getFruitIds } from './zones';
 
 const MAX_SUGGESTION_COUNT = 5;
 
@@ -8,8 +9,9 @@ type SwapSuggestion = { fruit: Fruit; reason: 'pairing' | 'category' };
 type SwapContext = { fruitsById: FruitsById; month: number; ringFruitIds: string[] };
 
 function findAllSwapSuggestions(fruit: Fruit, { fruitsById, month, ringFruitIds }: SwapContext): SwapSuggestion[] {
-  const isLowPriority = (candidate: Fruit) => candidate.role === 'garnish' || ringFruitIds.includes(candidate.id);
-  const buildGroup = (candidates: Fruit[], reason: SwapSuggestion['reason']) =>
+  const isLowPriority = (candidate: Fruit): boolean =>
+    candidate.role === 'garnish' || ringFruitIds.includes(candidate.id);
+  const buildGroup = (candidates: Fruit[], reason: SwapSuggestion['reason']): SwapSuggestion[] =>
     candidates
       .filter((candidate) => candidate.id !== fruit.id && isInSeason(candidate, month))
       .sort((first, second) => Number(isLowPriority(first)) - Number(isLowPriority(second)))
@@ -39,7 +41,7 @@ function findReplacementFruit(fruit: Fruit, context: SwapContext): Fruit | undef
 
 /** Replaces each out-of-season fruit in all of its zones. A fruit that has no suggestion stays. */
 export function swapOutOfSeasonZones(zones: Zone[], fruitsById: FruitsById, month: number): Zone[] {
-  const originalFruitIds = new Set(zones.flatMap(({ fruitId }) => fruitId ?? []));
+  const originalFruitIds = getFruitIds(zones);
   const replacementIdsByFruitId = new Map<string, string>();
   for (const fruitId of originalFruitIds) {
     const fruit = getFruit(fruitsById, fruitId);
