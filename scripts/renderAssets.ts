@@ -2,13 +2,11 @@
 import { PIECE_SHAPES } from '@/catalog/pieceShapes';
 import { PIECE_STYLES, type PieceStyle } from '@/catalog/pieceStyles';
 
+import { renderAppIcons } from './assets/appIcons';
 import { loadDrawing } from './assets/drawings';
 import { writeAsset } from './assets/files';
-import { renderPiece } from './assets/pieces';
+import { renderMint, renderPiece } from './assets/pieces';
 import { renderPortrait } from './assets/portraits';
-
-/** The length of the sprig in the center bowl, in plate radii. */
-const MINT_LENGTH = 0.44;
 
 async function writeFruitBitmaps(fruitId: string, style: PieceStyle): Promise<number> {
   const drawing = await loadDrawing(fruitId);
@@ -20,7 +18,7 @@ async function writeFruitBitmaps(fruitId: string, style: PieceStyle): Promise<nu
 }
 
 async function writeMintBitmap(): Promise<number> {
-  return writeAsset('fruits/pieces/mint.webp', await renderPiece(await loadDrawing('mint'), MINT_LENGTH));
+  return writeAsset('fruits/pieces/mint.webp', await renderMint(await loadDrawing('mint')));
 }
 
 async function renderAssets(): Promise<void> {
@@ -30,6 +28,10 @@ async function renderAssets(): Promise<void> {
   ]);
   const totalBytes = byteCounts.reduce((sum, byteCount) => sum + byteCount, 0);
   console.log(`Fruit bitmaps: ${totalBytes} bytes`);
+
+  for (const [fileName, content] of Object.entries(await renderAppIcons())) {
+    await writeAsset(`app/${fileName}`, content);
+  }
 }
 
 renderAssets().catch((error: unknown) => {

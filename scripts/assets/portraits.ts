@@ -5,12 +5,13 @@ import type { PortraitArrangement } from '@/catalog/pieceStyles';
 import { buildDrawingMarkup, type Drawing, type DrawingTransform } from './drawings';
 import { applyShadow, defineShadow, rasterizeMarkup, type Shadow } from './svg';
 
-const PORTRAIT_SIZE_PX = 384;
+/** 3x up to 120 pt and 2x at 180 pt. A larger size exceeds the 750 kB budget for fruit bitmaps. */
+const PORTRAIT_SIZE_PX = 360;
 const CANVAS_VIEW_BOX_SIZE = 200;
 const CANVAS_SIZE_PX = 1000;
 const TRANSPARENT = '#00000000';
-const PORTRAIT_SHADOW: Shadow = { blurRadius: 1.6, offsetY: 1.6, opacity: 0.36 };
-const WEBP_OPTIONS: WebpOptions = { quality: 62, alphaQuality: 50, effort: 6, smartSubsample: true };
+const PORTRAIT_SHADOW: Shadow = { blurRadius: 1.1, offsetY: 1.1, opacity: 0.42 };
+const WEBP_OPTIONS: WebpOptions = { quality: 58, alphaQuality: 72, effort: 6, smartSubsample: true };
 
 /** The copies of the drawing, in paint order. */
 const ARRANGEMENTS: Record<PortraitArrangement, DrawingTransform[]> = {
@@ -24,9 +25,9 @@ const ARRANGEMENTS: Record<PortraitArrangement, DrawingTransform[]> = {
     { x: 13, y: 14, rotationDeg: 16 },
   ],
   fan: [
-    { x: -3, y: -27, rotationDeg: -24, scale: 0.92 },
+    { x: -3, y: -25, rotationDeg: -24, scale: 0.92 },
     { x: 0, y: 0, rotationDeg: -12, scale: 0.96 },
-    { x: 1, y: 28, rotationDeg: 0 },
+    { x: 1, y: 26, rotationDeg: 0 },
   ],
 };
 

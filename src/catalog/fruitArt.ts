@@ -3,8 +3,6 @@ import type { PieceShape } from '@/domain/ringLayout';
 import { PIECE_SHAPES } from './pieceShapes';
 import { PIECE_STYLES } from './pieceStyles';
 
-export { PLATE_COLORS } from './plateColors';
-
 export type FruitArt = { pieceImage: number; portraitImage: number; pieceShape: PieceShape; sectorColor: string };
 
 export const MINT_IMAGE: number = require('@/assets/fruits/pieces/mint.webp');

@@ -1,4 +1,5 @@
-// Unit coordinates: the plate has radius 1 and center (0, 0), y points down, and angles are radians clockwise from the top.
+// Unit coordinates: the plate has radius 1 and center (0, 0), and y points down.
+// Angles are radians, clockwise from the top.
 import { arc as createArcGenerator } from 'd3-shape';
 
 import { TOTAL_SHARE_PCT } from './platter';

@@ -13,7 +13,7 @@ export type PieceMetrics = {
 };
 
 export type PieceShape = {
-  /** `radial` turns the drawing's top toward the rim. `upright` keeps highlights on the same side across the ring. */
+  /** `radial` turns the drawing's top toward the rim. `upright` keeps highlights on the same side across the zone. */
   orientation: 'radial' | 'upright';
   /** Radians added to the orientation. */
   rotationOffset: number;
@@ -40,6 +40,9 @@ const CONTAINED_WIDTH_RATIO = 0.84;
 const MIN_ROW_PITCH: Record<RingDetail, number> = { full: 0.075, thumbnail: 0.205 };
 /** A row whose outer edge is below this radius would be hidden by the center bowl. */
 const MIN_VISIBLE_EDGE_RADIUS = RING_INNER_RADIUS + 0.04;
+/** Fillers are smaller pieces under both ends of the outer rows. They cover the gaps along the dividers. */
+const FILLER_ROW_COUNT: Record<RingDetail, number> = { full: 2, thumbnail: 0 };
+const FILLER_SCALE = 0.66;
 const RADIUS_JITTER_RATIO = 0.025;
 const SIZE_JITTER_RATIO = 0.04;
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
@@ -49,7 +52,7 @@ const JITTER_SEEDS = { radius: 1, size: 2, rotation: 3 };
 type Row = { radius: number; pieceLength: number; pieceWidth: number; piecePitch: number };
 
 /**
- * Covers a zone with concentric rows of pieces and returns them in paint order: rim to center, then clockwise.
+ * Covers a zone with concentric rows of pieces and returns them in paint order: fillers, then rim to center.
  * Jitter depends only on a piece's row and index, so a small change of the arc moves each piece a small distance.
  */
 export function layoutPieces(arc: Arc, shape: PieceShape, detail: RingDetail): PiecePlacement[] {
@@ -58,21 +61,32 @@ export function layoutPieces(arc: Arc, shape: PieceShape, detail: RingDetail): P
     return [];
   }
   const isFullTurn = sweepAngle >= FULL_TURN - ANGLE_TOLERANCE;
+  const rows = calculateRows(sweepAngle, shape, detail);
 
-  return calculateRows(sweepAngle, shape, detail).flatMap((row, rowIndex) => {
+  const fillerRows = isFullTurn ? [] : rows.slice(0, FILLER_ROW_COUNT[detail]).map(createFillerRow);
+  const fillers = fillerRows.flatMap((row, rowIndex) => {
+    const insetAngle = calculateInsetAngle(row);
+    return placePieces([arc.startAngle + insetAngle, arc.endAngle - insetAngle], row, rowIndex, shape);
+  });
+  const pieces = rows.flatMap((row, rowIndex) => {
     const angles = isFullTurn ? distributeAroundRing(row, rowIndex) : distributeBetweenDividers(row, arc);
-    return angles.map((angle, pieceIndex) => {
-      const radiusJitter = calculateJitter(JITTER_SEEDS.radius, rowIndex, pieceIndex) * RADIUS_JITTER_RATIO;
-      const sizeJitter = calculateJitter(JITTER_SEEDS.size, rowIndex, pieceIndex) * SIZE_JITTER_RATIO;
-      const rotationJitter = calculateJitter(JITTER_SEEDS.rotation, rowIndex, pieceIndex) * shape.rotationJitter;
-      const { x, y } = polarToPoint(angle, row.radius + radiusJitter * row.pieceLength);
-      return {
-        x,
-        y,
-        size: row.pieceLength * (1 + sizeJitter) * PIECE_IMAGE_SCALE,
-        rotation: (shape.orientation === 'radial' ? angle : 0) + shape.rotationOffset + rotationJitter,
-      };
-    });
+    return placePieces(angles, row, rowIndex, shape);
+  });
+  return [...fillers, ...pieces];
+}
+
+function placePieces(angles: number[], row: Row, rowIndex: number, shape: PieceShape): PiecePlacement[] {
+  return angles.map((angle, pieceIndex) => {
+    const radiusJitter = calculateJitter(JITTER_SEEDS.radius, rowIndex, pieceIndex) * RADIUS_JITTER_RATIO;
+    const sizeJitter = calculateJitter(JITTER_SEEDS.size, rowIndex, pieceIndex) * SIZE_JITTER_RATIO;
+    const rotationJitter = calculateJitter(JITTER_SEEDS.rotation, rowIndex, pieceIndex) * shape.rotationJitter;
+    const { x, y } = polarToPoint(angle, row.radius + radiusJitter * row.pieceLength);
+    return {
+      x,
+      y,
+      size: row.pieceLength * (1 + sizeJitter) * PIECE_IMAGE_SCALE,
+      rotation: (shape.orientation === 'radial' ? angle : 0) + shape.rotationOffset + rotationJitter,
+    };
   });
 }
 
@@ -98,9 +112,25 @@ function calculateRows(sweepAngle: number, shape: PieceShape, detail: RingDetail
   return rows;
 }
 
+/** Returns a row of smaller pieces with the same outer edge. */
+function createFillerRow(row: Row): Row {
+  const pieceLength = row.pieceLength * FILLER_SCALE;
+  return {
+    ...row,
+    radius: row.radius + (row.pieceLength - pieceLength) / 2,
+    pieceLength,
+    pieceWidth: row.pieceWidth * FILLER_SCALE,
+  };
+}
+
+/** Returns the angle between a divider and the center of a piece that touches it. */
+function calculateInsetAngle(row: Row): number {
+  return Math.atan2(row.pieceWidth / 2, Math.sqrt(row.radius ** 2 - (row.pieceLength / 2) ** 2));
+}
+
 /** Returns evenly spaced angles whose first and last pieces touch the dividers. A single piece is centered. */
 function distributeBetweenDividers(row: Row, arc: Arc): number[] {
-  const insetAngle = Math.atan2(row.pieceWidth / 2, Math.sqrt(row.radius ** 2 - (row.pieceLength / 2) ** 2));
+  const insetAngle = calculateInsetAngle(row);
   const availableAngle = arc.endAngle - arc.startAngle - 2 * insetAngle;
   const gapCount = Math.round((availableAngle * row.radius) / row.piecePitch);
   if (gapCount < 1) {
