@@ -48,3 +48,7 @@ export function getFruit<FruitFields>(fruitsById: ReadonlyMap<string, FruitField
   if (!fruit) throw new Error(`Unknown fruitId: ${fruitId}`);
   return fruit;
 }
+
+export function getKnownFruitIds(fruits: Fruit[]): ReadonlySet<string> {
+  return new Set(fruits.map((fruit) => fruit.id));
+}

@@ -16,3 +16,13 @@ export function appendNameSuffix(name: string, suffix: string): string {
   const availableLength = MAX_NAME_LENGTH - countCodePoints(suffix);
   return Array.from(name).slice(0, availableLength).join('').trimEnd() + suffix;
 }
+
+/** A file name has at most 255 bytes, and a code point has up to 4. */
+const MAX_FILE_NAME_LENGTH = 50;
+
+/** Replaces the characters that a path or a file URI would interpret. */
+export function buildFileName(name: string, extension: string): string {
+  const safeName = name.replace(/[\s/\\:*?"<>|%#.[\]{}^`]+/g, ' ');
+  const shortName = Array.from(`Rondelle ${safeName.trim()}`).slice(0, MAX_FILE_NAME_LENGTH).join('');
+  return `${shortName.trim()}.${extension}`;
+}

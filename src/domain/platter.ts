@@ -55,3 +55,7 @@ export type Template = {
   tagline: string;
   zones: { fruitId: string; sharePct: number }[];
 };
+
+export type PlatterFilter = { query: string; occasion: Occasion | null; isFavoritesOnly: boolean };
+
+export const EMPTY_PLATTER_FILTER: PlatterFilter = { query: '', occasion: null, isFavoritesOnly: false };

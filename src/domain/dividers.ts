@@ -1,0 +1,43 @@
+import { clampNumber } from './numbers';
+import { MIN_SHARE_PCT } from './platter';
+import { calculateUnallocatedPct } from './shares';
+
+export type ZoneEdge = 'start' | 'end';
+
+/** The zone indexes on each side of a divider, in clockwise order. Null is the bare plate. */
+export type Divider = { beforeIndex: number | null; afterIndex: number | null };
+
+/** How many points a divider can move; a positive delta is clockwise. */
+export type DividerRange = { minDeltaPct: number; maxDeltaPct: number };
+
+/** Returns null for a single zone that fills the ring. */
+export function findDivider(shares: number[], zoneIndex: number, edge: ZoneEdge): Divider | null {
+  const hasBarePlate = calculateUnallocatedPct(shares) > 0;
+  const lastIndex = shares.length - 1;
+  if (lastIndex === 0 && !hasBarePlate) return null;
+
+  if (edge === 'start') {
+    const wrappedIndex = hasBarePlate ? null : lastIndex;
+    return { beforeIndex: zoneIndex > 0 ? zoneIndex - 1 : wrappedIndex, afterIndex: zoneIndex };
+  }
+  const wrappedIndex = hasBarePlate ? null : 0;
+  return { beforeIndex: zoneIndex, afterIndex: zoneIndex < lastIndex ? zoneIndex + 1 : wrappedIndex };
+}
+
+export function calculateDividerRange(shares: number[], { beforeIndex, afterIndex }: Divider): DividerRange {
+  const getAvailablePct = (zoneIndex: number | null): number =>
+    zoneIndex === null ? calculateUnallocatedPct(shares) : shares[zoneIndex] - MIN_SHARE_PCT;
+
+  return { minDeltaPct: -getAvailablePct(beforeIndex), maxDeltaPct: getAvailablePct(afterIndex) };
+}
+
+export function moveDivider(shares: number[], divider: Divider, deltaPct: number): number[] {
+  const { minDeltaPct, maxDeltaPct } = calculateDividerRange(shares, divider);
+  const allowedDeltaPct = clampNumber(deltaPct, minDeltaPct, maxDeltaPct);
+
+  return shares.map((sharePct, zoneIndex) => {
+    if (zoneIndex === divider.beforeIndex) return sharePct + allowedDeltaPct;
+    if (zoneIndex === divider.afterIndex) return sharePct - allowedDeltaPct;
+    return sharePct;
+  });
+}
