@@ -25,12 +25,12 @@ export type DeviceLocale = {
   currencyCode: string | null;
 };
 
+export type SharedFile = { fileName: string; format: 'png' | 'json'; content: string; encoding: 'base64' | 'utf8' };
+
 /** Each function resolves when the user shares or cancels, and rejects when sharing fails. */
 export type Sharing = {
   shareText: (text: string) => Promise<void>;
-  /** Captures the view as a PNG that is at least `widthPx` wide. */
-  shareViewImage: (viewRef: RefObject<View | null>, options: { fileName: string; widthPx: number }) => Promise<void>;
-  shareJsonFile: (file: { fileName: string; text: string }) => Promise<void>;
+  shareFile: (file: SharedFile) => Promise<void>;
 };
 
 export type PickedFile = { sizeBytes: number; readText: () => Promise<string> };
@@ -47,10 +47,14 @@ export type Services = {
   generateId: () => string;
   locale: DeviceLocale;
   sharing: Sharing;
+  /** Resolves with the view as a base64 PNG, at the screen's pixel density. */
+  captureView: (viewRef: RefObject<View | null>) => Promise<string>;
   /** Opens the system print dialog. Resolves when the user prints or cancels. */
   printHtml: (html: string) => Promise<void>;
   /** Resolves with null when the user cancels. */
   pickFile: () => Promise<PickedFile | null>;
+  /** Deletes the copies that `sharing.shareFile` and `pickFile` leave in the cache. */
+  deleteTemporaryFiles: () => void;
   /** Keeps the screen on until the returned function is called. */
   keepScreenAwake: () => () => void;
 };

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { check, index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import { check, index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import {
   MAX_GUEST_COUNT,
@@ -45,7 +45,7 @@ export const platters = sqliteTable(
 export const zones = sqliteTable(
   'zones',
   {
-    id: text().primaryKey(),
+    id: text().notNull(),
     platterId: text()
       .notNull()
       .references(() => platters.id, { onDelete: 'cascade' }),
@@ -54,7 +54,7 @@ export const zones = sqliteTable(
     sharePct: integer().notNull(),
   },
   (table) => [
-    uniqueIndex('zones_platter_position').on(table.platterId, table.position),
+    primaryKey({ columns: [table.platterId, table.position] }),
     check('zones_position', isBetween(table.position, 0, MAX_ZONE_COUNT - 1)),
     check('zones_share_pct', isBetween(table.sharePct, MIN_SHARE_PCT, TOTAL_SHARE_PCT)),
   ],

@@ -1,0 +1,30 @@
+import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
+import { drizzle, type SqliteRemoteResult } from 'drizzle-orm/sqlite-proxy';
+
+import type { SqlExecutor } from '@/services/types';
+
+export type Connection = BaseSQLiteDatabase<'async', SqliteRemoteResult>;
+
+type Task<Result> = (connection: Connection) => Promise<Result>;
+
+export type Database = {
+  runQueries: <Result>(task: Task<Result>) => Promise<Result>;
+  runTransaction: <Result>(task: Task<Result>) => Promise<Result>;
+};
+
+/** Tasks share one connection, so they run one at a time: no task sees the uncommitted rows of another. */
+export function createDatabase(executeSql: SqlExecutor): Database {
+  const connection = drizzle(async (sql, params) => ({ rows: await executeSql(sql, params) }), { casing: 'snake_case' });
+  let lastTask: Promise<unknown> = Promise.resolve();
+
+  function enqueueTask<Result>(runTask: () => Promise<Result>): Promise<Result> {
+    const result = lastTask.then(runTask, runTask);
+    lastTask = result;
+    return result;
+  }
+
+  return {
+    runQueries: (task) => enqueueTask(() => task(connection)),
+    runTransaction: (task) => enqueueTask(() => connection.transaction(task)),
+  };
+}
