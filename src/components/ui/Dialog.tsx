@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { createThemedStyles } from '@/theme/theme';
+import { MOTION_DURATION_MS, SPACING } from '@/theme/tokens';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Overlay } from './Overlay';
+
+type Props = {
+  title: string;
+  message: string;
+  /** The dialog's buttons. */
+  children: ReactNode;
+  /** Absent while the dialog cannot be dismissed. */
+  onDismiss?: () => void;
+};
+
+/** Open while it is mounted. */
+export function Dialog({ title, message, children, onDismiss }: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <Overlay onDismiss={onDismiss}>
+      <Animated.View
+        role="alertdialog"
+        aria-label={title}
+        entering={FadeIn.duration(MOTION_DURATION_MS)}
+        style={styles.dialog}
+      >
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          <AppText role="heading" variant="title">
+            {title}
+          </AppText>
+          <AppText color="textSecondary" style={styles.message}>
+            {message}
+          </AppText>
+          {children}
+        </ScrollView>
+      </Animated.View>
+    </Overlay>
+  );
+}
+
+type ConfirmProps = Pick<Props, 'title' | 'message'> & {
+  confirmLabel: string;
+  onConfirm: () => void;
+  onCancel: () => void;
+};
+
+export function ConfirmDeletionDialog({ title, message, confirmLabel, onConfirm, onCancel }: ConfirmProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Dialog title={title} message={message} onDismiss={onCancel}>
+      <Button variant="danger" label={confirmLabel} onPress={onConfirm} />
+      <Button variant="secondary" label={t('common.cancel')} onPress={onCancel} />
+    </Dialog>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  dialog: {
+    alignSelf: 'center',
+    width: '88%',
+    maxWidth: 380,
+    maxHeight: '90%',
+    marginVertical: 'auto',
+    borderRadius: 28,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+    overflow: 'hidden',
+  },
+  content: { gap: SPACING.sm, padding: 20 },
+  message: { marginBottom: SPACING.sm },
+}));

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { SlideInDown, SlideOutDown } from 'react-native-reanimated';
+
+import { MOTION_DURATION_MS } from '@/theme/tokens';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { layout } from './layout';
+import { Overlay } from './Overlay';
+import { SheetSurface } from './SheetSurface';
+
+export type SheetProps = {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  children: ReactNode;
+  footer?: ReactNode;
+  onClose: () => void;
+};
+
+/** Open while it is mounted. */
+export function Sheet({ title, subtitle, leading, children, footer, onClose }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+
+  const header = (
+    <View style={layout.row}>
+      {leading}
+      <View style={layout.fill}>
+        <AppText role="heading" variant="title" numberOfLines={2}>
+          {title}
+        </AppText>
+        {subtitle && (
+          <AppText variant="small" color="textSecondary">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+    </View>
+  );
+
+  return (
+    <Overlay onDismiss={onClose}>
+      <Animated.View
+        entering={SlideInDown.duration(MOTION_DURATION_MS)}
+        exiting={SlideOutDown.duration(MOTION_DURATION_MS)}
+        style={styles.container}
+      >
+        <SheetSurface role="dialog" aria-label={title} header={header} footer={footer} onDismiss={onClose}>
+          {children}
+        </SheetSurface>
+      </Animated.View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+});

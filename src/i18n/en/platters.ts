@@ -1,0 +1,37 @@
+export const platters = {
+  addToList: 'Add to shopping list',
+  all: 'All',
+  continueDraft: 'Continue',
+  copySuffix: ' copy',
+  count_one: '{{count}} platter',
+  count_other: '{{count}} platters',
+  defaultName: 'New platter',
+  duplicate: 'Duplicate',
+  duplicated: 'Copy created',
+  empty: {
+    title: 'No platters yet',
+    message: 'Arrange fruit on a ring, say how many are coming, and see just what to buy.',
+  },
+  favorite: 'Favorite',
+  favoriteLabel: 'Favorite: {{name}}',
+  favorites: 'Favorites',
+  fromTemplate: 'From template',
+  new: 'New platter',
+  noMatch: 'No platters match',
+  openCopy: 'Open copy',
+  search: 'Search by name',
+  select: 'Select',
+  selectedCount: '{{selectedCount}} selected',
+  startBlank: 'Start blank',
+  unfavorite: 'Unfavorite',
+  usedByLists: 'It is used by {{lists}}. Its fruit stays there, marked “source removed”.',
+  zoneCount_one: '{{count}} zone',
+  zoneCount_other: '{{count}} zones',
+} as const;
+
+export const templates = {
+  title: 'Pick a starting point',
+  subtitle: 'Sized for {{guests}}. Change anything later.',
+  inSeasonCount: '{{inSeasonCount}} of {{zoneCount}} in season',
+  seasonNote: 'Seasons are for {{month}} in {{region}}.',
+} as const;
