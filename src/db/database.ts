@@ -14,7 +14,10 @@ export type Database = {
 
 /** Tasks share one connection, so they run one at a time: no task sees the uncommitted rows of another. */
 export function createDatabase(executeSql: SqlExecutor): Database {
-  const connection = drizzle(async (sql, params) => ({ rows: await executeSql(sql, params) }), { casing: 'snake_case' });
+  // drizzle reads `casing` only from its third argument.
+  const connection = drizzle(async (sql, params) => ({ rows: await executeSql(sql, params) }), undefined, {
+    casing: 'snake_case',
+  });
   let lastTask: Promise<unknown> = Promise.resolve();
 
   function enqueueTask<Result>(runTask: () => Promise<Result>): Promise<Result> {

@@ -42,7 +42,3 @@ export function resolveFruits(catalog: Catalog, { region, seasonOverrides, shopU
     .map((fruit) => applySeasonOverride(fruit, seasonOverrides, region))
     .map((fruit) => applyShopUnit(fruit, shopUnits));
 }
-
-export function getKnownFruitIds(catalog: Catalog): ReadonlySet<string> {
-  return new Set(catalog.fruits.map((fruit) => fruit.id));
-}

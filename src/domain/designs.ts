@@ -1,4 +1,11 @@
-import { STANDARD_PORTION_PCT, TOTAL_SHARE_PCT, type Platter, type PlatterDesign, type Template, type ZoneShare } from './platter';
+import {
+  STANDARD_PORTION_PCT,
+  TOTAL_SHARE_PCT,
+  type Platter,
+  type PlatterDesign,
+  type Template,
+  type ZoneShare,
+} from './platter';
 import type { Settings } from './settings';
 import { calculateUnallocatedPct } from './shares';
 import { getShares } from './zones';

@@ -1,5 +1,6 @@
 import { getFruit, type FruitsById, type Price } from './fruit';
 import { calculatePurchaseQuantities, type PortionPlatter } from './portions';
+import type { Region } from './settings';
 
 export const MAX_PRICE_MINOR = 999_999_999;
 
@@ -65,3 +66,10 @@ export function parsePriceMinor(text: string, currencyCode: string): number {
   if (wholeDigits + fractionDigits === '' || fractionDigits.length > fractionDigitCount) return NaN;
   return Number(wholeDigits + fractionDigits.padEnd(fractionDigitCount, '0'));
 }
+
+/** For a phone that reports no currency. */
+export const REGION_CURRENCY_CODES: Record<Region, string> = {
+  'north-america': 'USD',
+  europe: 'EUR',
+  'australia-nz': 'AUD',
+};

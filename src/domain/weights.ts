@@ -6,6 +6,8 @@ const KILOGRAM_THRESHOLD_G = 10_000;
 export const WEIGHT_UNITS = ['g', 'kg', 'oz', 'lb'] as const;
 export type WeightUnit = (typeof WEIGHT_UNITS)[number];
 
+export const WEIGHT_UNITS_BY_SYSTEM: Record<Units, WeightUnit[]> = { metric: ['g', 'kg'], imperial: ['oz', 'lb'] };
+
 const GRAMS_PER_UNIT: Record<WeightUnit, number> = { g: 1, kg: 1000, oz: 28.35, lb: 28.35 * OUNCES_PER_POUND };
 
 export type WeightFormatter = (weightG: number, units: Units) => string;

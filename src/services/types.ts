@@ -55,6 +55,8 @@ export type Services = {
   pickFile: () => Promise<PickedFile | null>;
   /** Deletes the copies that `sharing.shareFile` and `pickFile` leave in the cache. */
   deleteTemporaryFiles: () => void;
+  /** Writes the cause of a handled failure to the device's log. Nothing is sent anywhere. */
+  logError: (error: unknown) => void;
   /** Keeps the screen on until the returned function is called. */
   keepScreenAwake: () => () => void;
 };

@@ -9,12 +9,20 @@ import { platters, zones } from '../schema/platters';
 
 /** Returns whole platters, most recently edited first. */
 export async function selectPlatters(connection: Connection, condition?: SQL, page?: Page): Promise<Platter[]> {
-  const query = connection.select().from(platters).where(condition).orderBy(desc(platters.updatedAt), desc(platters.id));
+  const query = connection
+    .select()
+    .from(platters)
+    .where(condition)
+    .orderBy(desc(platters.updatedAt), desc(platters.id));
   const platterRows = await (page ? query.limit(page.limit).offset(page.offset) : query);
   if (platterRows.length === 0) return [];
 
   const platterIds = platterRows.map((row) => row.id);
-  const zoneRows = await connection.select().from(zones).where(isInIds(zones.platterId, platterIds)).orderBy(zones.position);
+  const zoneRows = await connection
+    .select()
+    .from(zones)
+    .where(isInIds(zones.platterId, platterIds))
+    .orderBy(zones.position);
   const getZoneRows = groupRows(zoneRows, (row) => row.platterId);
 
   return platterRows.map(({ searchName, ...platterRow }) => ({

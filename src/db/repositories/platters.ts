@@ -6,8 +6,8 @@ import { normalizeSearchText } from '@/domain/search';
 
 import type { Database } from '../database';
 import type { Page } from '../rows';
-import { platters } from '../schema/platters';
 import { replacePlatters, selectPlatters } from './platterRows';
+import { platters } from '../schema/platters';
 
 export function listPlatters(database: Database, filter: PlatterFilter, page?: Page): Promise<Platter[]> {
   const searchWords = normalizeSearchText(filter.query).split(' ').filter(Boolean);
@@ -21,7 +21,9 @@ export function listPlatters(database: Database, filter: PlatterFilter, page?: P
 }
 
 export async function findPlatter(database: Database, platterId: string): Promise<Platter | null> {
-  const foundPlatters = await database.runQueries((connection) => selectPlatters(connection, eq(platters.id, platterId)));
+  const foundPlatters = await database.runQueries((connection) =>
+    selectPlatters(connection, eq(platters.id, platterId)),
+  );
   return foundPlatters.at(0) ?? null;
 }
 

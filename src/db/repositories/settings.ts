@@ -12,7 +12,10 @@ export async function selectSettings(connection: Connection): Promise<StoredSett
 }
 
 export async function insertInitialSettings(connection: Connection, region: Region): Promise<void> {
-  await connection.insert(settings).values({ ...DEFAULT_PLATTER_SETTINGS, id: SETTINGS_ROW_ID, region }).onConflictDoNothing();
+  await connection
+    .insert(settings)
+    .values({ ...DEFAULT_PLATTER_SETTINGS, id: SETTINGS_ROW_ID, region })
+    .onConflictDoNothing();
 }
 
 /** Creates the settings row at the first launch, and leaves an existing row unchanged. */

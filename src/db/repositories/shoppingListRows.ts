@@ -18,19 +18,39 @@ export function convertRowToItem(row: ItemRow, sourceRows: ItemSourceRow[]): Sho
 
   const { computedUnits, increaseUnits, isManual } = row;
   const sources = sourceRows.map(({ platterId, edibleWeightMg }) => ({ platterId, edibleWeightMg }));
-  return { kind: 'fruit', id, quantityUnits, checked, fruitId, unitLabel, unitWeightG, computedUnits, increaseUnits, isManual, sources };
+  return {
+    kind: 'fruit',
+    id,
+    quantityUnits,
+    checked,
+    fruitId,
+    unitLabel,
+    unitWeightG,
+    computedUnits,
+    increaseUnits,
+    isManual,
+    sources,
+  };
 }
 
 /** Returns whole lists, newest first. */
 export async function selectLists(connection: Connection, condition?: SQL, page?: Page): Promise<ShoppingList[]> {
-  const query = connection.select().from(shoppingLists).where(condition).orderBy(desc(shoppingLists.createdAt), desc(shoppingLists.id));
+  const query = connection
+    .select()
+    .from(shoppingLists)
+    .where(condition)
+    .orderBy(desc(shoppingLists.createdAt), desc(shoppingLists.id));
   const listRows = await (page ? query.limit(page.limit).offset(page.offset) : query);
   if (listRows.length === 0) return [];
 
   const listIds = listRows.map((row) => row.id);
   const [listSourceRows, itemRows, itemSourceRows] = await Promise.all([
     connection.select().from(listSources).where(isInIds(listSources.listId, listIds)).orderBy(listSources.position),
-    connection.select().from(shoppingItems).where(isInIds(shoppingItems.listId, listIds)).orderBy(shoppingItems.position),
+    connection
+      .select()
+      .from(shoppingItems)
+      .where(isInIds(shoppingItems.listId, listIds))
+      .orderBy(shoppingItems.position),
     connection.select().from(itemSources).where(isInIds(itemSources.listId, listIds)).orderBy(itemSources.position),
   ]);
   const getListSourceRows = groupRows(listSourceRows, (row) => row.listId);
@@ -53,11 +73,15 @@ export async function replaceLists(connection: Connection, lists: ShoppingList[]
   const listSourceRows = lists.flatMap(({ id: listId, sources }) =>
     sources.map((source, position) => ({ ...source, listId, position })),
   );
-  const itemRows = lists.flatMap(({ id: listId, items }) => items.map((item, position) => ({ ...item, listId, position })));
+  const itemRows = lists.flatMap(({ id: listId, items }) =>
+    items.map((item, position) => ({ ...item, listId, position })),
+  );
   const itemSourceRows = lists.flatMap(({ id: listId, items }) =>
     items
       .filter(isFruitItem)
-      .flatMap(({ id: itemId, sources }) => sources.map((source, position) => ({ ...source, listId, itemId, position }))),
+      .flatMap(({ id: itemId, sources }) =>
+        sources.map((source, position) => ({ ...source, listId, itemId, position })),
+      ),
   );
 
   await connection.delete(shoppingLists).where(isInIds(shoppingLists.id, listIds));

@@ -5,9 +5,9 @@ import type { ListWithPlatters, ShoppingItem, ShoppingList } from '@/domain/shop
 
 import type { Connection, Database } from '../database';
 import { groupRows, type Page } from '../rows';
-import { listSources, shoppingItems, shoppingLists } from '../schema/shoppingLists';
 import { selectPlattersByIds } from './platterRows';
 import { convertRowToItem, replaceLists, selectLists } from './shoppingListRows';
+import { listSources, shoppingItems, shoppingLists } from '../schema/shoppingLists';
 
 function getPlatterIds(list: ShoppingList): string[] {
   return list.sources.map((source) => source.platterId);
@@ -26,7 +26,9 @@ async function selectExistingList(connection: Connection, listId: string): Promi
 }
 
 export function listShoppingLists(database: Database, page?: Page): Promise<ListWithPlatters[]> {
-  return database.runQueries(async (connection) => attachPlatters(connection, await selectLists(connection, undefined, page)));
+  return database.runQueries(async (connection) =>
+    attachPlatters(connection, await selectLists(connection, undefined, page)),
+  );
 }
 
 export function findShoppingList(database: Database, listId: string): Promise<ListWithPlatters | null> {
@@ -103,7 +105,10 @@ export function updateShoppingItem(
 
     const item = updateItem(convertRowToItem(itemRows[0], []));
     const fruitFields = item.kind === 'fruit' ? { isManual: item.isManual, increaseUnits: item.increaseUnits } : {};
-    await connection.update(shoppingItems).set({ quantityUnits: item.quantityUnits, checked: item.checked, ...fruitFields }).where(isItemRow);
+    await connection
+      .update(shoppingItems)
+      .set({ quantityUnits: item.quantityUnits, checked: item.checked, ...fruitFields })
+      .where(isItemRow);
     await connection.update(shoppingLists).set({ modifiedAt }).where(eq(shoppingLists.id, listId));
   });
 }

@@ -5,15 +5,15 @@ import type { Region } from '@/domain/settings';
 
 import type { Connection, Database } from '../database';
 import { splitIntoBatches } from '../rows';
+import { replacePlatters, selectPlatters } from './platterRows';
+import { insertInitialSettings, selectSettings } from './settings';
+import { replaceLists, selectLists } from './shoppingListRows';
+import { replaceShopUnits, selectShopUnits } from './shopUnits';
 import { platters } from '../schema/platters';
 import { seasonOverrides } from '../schema/seasonOverrides';
 import { settings } from '../schema/settings';
 import { shoppingLists } from '../schema/shoppingLists';
 import { shopUnits } from '../schema/shopUnits';
-import { replacePlatters, selectPlatters } from './platterRows';
-import { insertInitialSettings, selectSettings } from './settings';
-import { replaceLists, selectLists } from './shoppingListRows';
-import { replaceShopUnits, selectShopUnits } from './shopUnits';
 
 const RECORDS_PER_PROGRESS_STEP = 100;
 

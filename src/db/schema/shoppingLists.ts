@@ -62,11 +62,17 @@ export const shoppingItems = sqliteTable(
     primaryKey({ columns: [table.listId, table.id] }),
     uniqueIndex('shopping_items_list_fruit').on(table.listId, table.fruitId),
     check('shopping_items_kind', sql`(${table.fruitId} IS NULL) <> (${table.name} IS NULL)`),
-    check('shopping_items_unit', sql`${table.fruitId} IS NULL OR (${table.unitLabel} IS NOT NULL AND ${table.unitWeightG} IS NOT NULL)`),
+    check(
+      'shopping_items_unit',
+      sql`${table.fruitId} IS NULL OR (${table.unitLabel} IS NOT NULL AND ${table.unitWeightG} IS NOT NULL)`,
+    ),
     check('shopping_items_name', isValidName(table.name)),
     check('shopping_items_unit_label', isOneOf(table.unitLabel, UNIT_LABELS)),
     check('shopping_items_unit_weight_g', sql`${table.unitWeightG} > 0`),
-    check('shopping_items_counts', sql`min(${table.quantityUnits}, ${table.computedUnits}, ${table.increaseUnits}) >= 0`),
+    check(
+      'shopping_items_counts',
+      sql`min(${table.quantityUnits}, ${table.computedUnits}, ${table.increaseUnits}) >= 0`,
+    ),
   ],
 );
 

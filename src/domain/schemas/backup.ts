@@ -5,9 +5,17 @@ import { findZoneProblem } from '../designs';
 import { UNIT_LABELS } from '../fruit';
 import { UNIT_SYSTEMS, type Platter } from '../platter';
 import { REGIONS } from '../settings';
-import { isFruitItem, type ShoppingList } from '../shopping/shoppingList';
 import { createDesignSchema } from './design';
-import { createFruitIdSchema, guestCountSchema, hasUniqueValues, idSchema, nameSchema, priceMinorSchema, unitWeightSchema } from './fields';
+import {
+  createFruitIdSchema,
+  guestCountSchema,
+  hasUniqueValues,
+  idSchema,
+  nameSchema,
+  priceMinorSchema,
+  unitWeightSchema,
+} from './fields';
+import { isFruitItem, type ShoppingList } from '../shopping/shoppingList';
 
 /** Normalizes to UTC with milliseconds, so that timestamps compare as strings. */
 const timestampSchema = z.pipe(
@@ -78,7 +86,10 @@ function createShoppingListSchema(knownFruitIds: ReadonlySet<string>): z.ZodMini
 }
 
 export function createBackupSchema(knownFruitIds: ReadonlySet<string>): z.ZodMiniType<Backup> {
-  const priceSchema = z.object({ amountMinor: priceMinorSchema, currencyCode: z.string().check(z.regex(/^[A-Z]{3}$/)) });
+  const priceSchema = z.object({
+    amountMinor: priceMinorSchema,
+    currencyCode: z.string().check(z.regex(/^[A-Z]{3}$/)),
+  });
   const shopUnitSchema = z.object({
     ...purchaseUnitShape,
     fruitId: createFruitIdSchema(knownFruitIds),

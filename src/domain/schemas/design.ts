@@ -9,7 +9,14 @@ import {
   UNIT_SYSTEMS,
   type PlatterDesign,
 } from '../platter';
-import { createFruitIdSchema, createIntegerSchema, guestCountSchema, hasUniqueValues, idSchema, nameSchema } from './fields';
+import {
+  createFruitIdSchema,
+  createIntegerSchema,
+  guestCountSchema,
+  hasUniqueValues,
+  idSchema,
+  nameSchema,
+} from './fields';
 
 /** Accepts any design that the Studio can hold, so empty zones and a total other than 100 pass. */
 export function createDesignSchema(knownFruitIds: ReadonlySet<string>): z.ZodMiniType<PlatterDesign> {

@@ -1,9 +1,21 @@
 import { getFruit, type Fruit, type FruitsById } from '../fruit';
 import type { PlatterDesign } from '../platter';
 import { calculatePurchaseUnits, MG_PER_G } from '../portions';
-import { calculateContribution, calculateCurrentContributions, getStoredContributions, type Contribution } from './contributions';
+import {
+  calculateContribution,
+  calculateCurrentContributions,
+  getStoredContributions,
+  type Contribution,
+} from './contributions';
 import { sumEdibleWeightMg } from './items';
-import { isFruitItem, isTextItem, type FruitItem, type ItemSource, type ListWithPlatters, type ShoppingList } from './shoppingList';
+import {
+  isFruitItem,
+  isTextItem,
+  type FruitItem,
+  type ItemSource,
+  type ListWithPlatters,
+  type ShoppingList,
+} from './shoppingList';
 
 export type ConsolidationContext = { fruitsById: FruitsById; generateId: () => string };
 
@@ -41,7 +53,15 @@ function rebuildItem(item: FruitItem, sources: ItemSource[], fruit: Fruit, rules
   const computedUnits = calculatePurchaseUnits(edibleWeightMg, purchasedFruit);
   if (staysManual) return { ...item, sources, computedUnits };
 
-  const rebuiltItem = { ...item, unitLabel, unitWeightG, sources, computedUnits, quantityUnits: computedUnits, isManual: false };
+  const rebuiltItem = {
+    ...item,
+    unitLabel,
+    unitWeightG,
+    sources,
+    computedUnits,
+    quantityUnits: computedUnits,
+    isManual: false,
+  };
   const boughtUnits = countBoughtUnits(item);
   if (boughtUnits === null) return rebuiltItem;
 
@@ -77,7 +97,9 @@ function rebuildList(
     .map((fruitId) => createEmptyItem(generateId(), getFruit(fruitsById, fruitId)));
 
   const fruitItems = [...existingItems, ...newItems]
-    .map((item) => rebuildItem(item, sourcesByFruitId.get(item.fruitId) ?? [], getFruit(fruitsById, item.fruitId), rules))
+    .map((item) =>
+      rebuildItem(item, sourcesByFruitId.get(item.fruitId) ?? [], getFruit(fruitsById, item.fruitId), rules),
+    )
     .filter((item) => item.sources.length > 0 || item.isManual);
 
   return {
@@ -87,7 +109,11 @@ function rebuildList(
   };
 }
 
-export function addPlattersToList(list: ShoppingList, platters: PlatterDesign[], context: ConsolidationContext): ShoppingList {
+export function addPlattersToList(
+  list: ShoppingList,
+  platters: PlatterDesign[],
+  context: ConsolidationContext,
+): ShoppingList {
   const listedPlatterIds = new Set(list.sources.map((source) => source.platterId));
   const newContributions = platters
     .filter((platter) => !listedPlatterIds.has(platter.id))
@@ -97,7 +123,11 @@ export function addPlattersToList(list: ShoppingList, platters: PlatterDesign[],
   return rebuildList(list, [...getStoredContributions(list), ...newContributions], SOURCE_CHANGE_RULES, context);
 }
 
-export function removePlatterFromList(list: ShoppingList, platterId: string, context: ConsolidationContext): ShoppingList {
+export function removePlatterFromList(
+  list: ShoppingList,
+  platterId: string,
+  context: ConsolidationContext,
+): ShoppingList {
   const contributions = getStoredContributions(list).filter((contribution) => contribution.platterId !== platterId);
   return rebuildList(list, contributions, SOURCE_CHANGE_RULES, context);
 }
@@ -116,6 +146,14 @@ export function buildShoppingList(
   context: ConsolidationContext,
 ): ShoppingList {
   if (platters.length === 0) throw new Error('platters must not be empty');
-  const emptyList = { id: context.generateId(), name, units: platters[0].units, createdAt, modifiedAt: createdAt, sources: [], items: [] };
+  const emptyList = {
+    id: context.generateId(),
+    name,
+    units: platters[0].units,
+    createdAt,
+    modifiedAt: createdAt,
+    sources: [],
+    items: [],
+  };
   return addPlattersToList(emptyList, platters, context);
 }

@@ -27,7 +27,10 @@ export function getStoredContributions(list: ShoppingList): Contribution[] {
 }
 
 /** A deleted platter keeps its stored contribution. */
-export function calculateCurrentContributions({ list, platters }: ListWithPlatters, fruitsById: FruitsById): Contribution[] {
+export function calculateCurrentContributions(
+  { list, platters }: ListWithPlatters,
+  fruitsById: FruitsById,
+): Contribution[] {
   const plattersById = new Map(platters.map((platter) => [platter.id, platter]));
   return getStoredContributions(list).map((storedContribution) => {
     const platter = plattersById.get(storedContribution.platterId);

@@ -34,7 +34,11 @@ export type ListProgress = { itemCount: number; checkedCount: number; isFinished
 export function calculateListProgress(items: ShoppingItem[]): ListProgress {
   const itemsToBuy = getItemsToBuy(items);
   const checkedCount = itemsToBuy.filter((item) => item.checked).length;
-  return { itemCount: itemsToBuy.length, checkedCount, isFinished: checkedCount > 0 && checkedCount === itemsToBuy.length };
+  return {
+    itemCount: itemsToBuy.length,
+    checkedCount,
+    isFinished: checkedCount > 0 && checkedCount === itemsToBuy.length,
+  };
 }
 
 /** A price is for one unit, so an item that is still counted in an earlier unit is unpriced. */

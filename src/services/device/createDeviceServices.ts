@@ -18,6 +18,11 @@ async function shareDeviceText(text: string): Promise<void> {
   await Share.share({ message: text });
 }
 
+function logDeviceError(error: unknown): void {
+  // drizzle's own message lists the query parameters, which are user data. Its cause is the SQLite error.
+  console.warn(error instanceof Error && error.cause ? error.cause : error);
+}
+
 export function createDeviceServices(seasonApiUrl: string | undefined): Services {
   const [{ languageTag, regionCode, currencyCode }] = getLocales();
 
@@ -35,6 +40,7 @@ export function createDeviceServices(seasonApiUrl: string | undefined): Services
     printHtml: printDeviceHtml,
     pickFile: pickDeviceFile,
     deleteTemporaryFiles: deleteTemporaryDeviceFiles,
+    logError: logDeviceError,
     keepScreenAwake: keepDeviceScreenAwake,
   };
 }

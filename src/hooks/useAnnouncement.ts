@@ -1,0 +1,12 @@
+import { useEffect, useRef } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Has the screen reader speak `text` each time that it changes, but not when it first appears. */
+export function useAnnouncement(text: string | undefined): void {
+  const previousText = useRef(text);
+
+  useEffect(() => {
+    if (text && text !== previousText.current) AccessibilityInfo.announceForAccessibility(text);
+    previousText.current = text;
+  }, [text]);
+}
