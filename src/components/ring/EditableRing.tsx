@@ -1,0 +1,135 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+
+import { calculateDividerRange, findDivider, type ZoneEdge } from '@/domain/dividers';
+import { sumNumbers } from '@/domain/numbers';
+import { TOTAL_SHARE_PCT, type Zone } from '@/domain/platter';
+import { calculateZoneArcs, FULL_TURN, RING_INNER_RADIUS, type Point } from '@/domain/ringGeometry';
+import { findZoneIndexAtPoint } from '@/domain/ringHitTest';
+import { getFruitIds, getShares, isZoneOutOfSeason } from '@/domain/zones';
+import { useFruitsById } from '@/hooks/fruits';
+import { useDraft, useDraftActions } from '@/hooks/runtime';
+import { useDraftMonth } from '@/hooks/today';
+import { useDividerDrag } from '@/hooks/useDividerDrag';
+import { formatFruitList, formatZoneName } from '@/i18n/phrases';
+import { MOTION_DURATION_MS } from '@/theme/tokens';
+
+import { DividerHandle } from './DividerHandle';
+import { PlatterRing } from './PlatterRing';
+import { SeasonBadge, SelectionOutline } from './RingMarkers';
+import { AppText } from '../ui/AppText';
+import { layout } from '../ui/layout';
+
+/** Space around the plate for the handles: Android delivers no touch to a child outside its parent. */
+export const RING_MARGIN = 12;
+
+const MIN_SIZE_FOR_FRUIT_NAME = 260;
+
+type Props = { zones: Zone[]; size: number };
+
+/** The bowl has a fixed size, and the zone panel repeats this text at the user's text size. */
+function SelectedZoneLabel({ zone, ringSize }: { zone: Zone; ringSize: number }): ReactNode {
+  const fruitsById = useFruitsById();
+  const showsFruitName = ringSize >= MIN_SIZE_FOR_FRUIT_NAME;
+  return (
+    <View style={{ position: 'absolute', pointerEvents: 'none', width: ringSize * RING_INNER_RADIUS - 10 }}>
+      <AppText variant={showsFruitName ? 'display' : 'smallStrong'} color="onPlate" allowFontScaling={false} isCentered>
+        {zone.sharePct}%
+      </AppText>
+      {showsFruitName && (
+        <AppText variant="tab" color="onPlateSecondary" allowFontScaling={false} numberOfLines={1} isCentered>
+          {formatZoneName(zone, fruitsById)}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+/** The Studio's ring: a tap selects a zone, and the selected zone's handles drag its dividers. */
+export function EditableRing({ zones, size }: Props): ReactNode {
+  const { t } = useTranslation();
+  const fruitsById = useFruitsById();
+  const month = useDraftMonth();
+  const isMotionReduced = useReducedMotion();
+  const { openZonePanel, clearSelection } = useDraftActions();
+  const selectedZoneId = useDraft((state) => state.selectedZoneId);
+  const { rotationPct, startDrag, stepDrag, endDrag } = useDividerDrag();
+
+  const shares = getShares(zones);
+  const arcs = calculateZoneArcs(shares);
+  const fullTurnPct = Math.max(TOTAL_SHARE_PCT, sumNumbers(shares));
+  const rotationAngle = ((rotationPct ?? 0) / fullTurnPct) * FULL_TURN;
+  const selectedIndex = zones.findIndex((zone) => zone.id === selectedZoneId);
+  const hasSelection = selectedIndex !== -1;
+
+  function selectZoneAt({ x, y }: Point): void {
+    const zoneIndex = findZoneIndexAtPoint(shares, { x: (2 * x) / size - 1, y: (2 * y) / size - 1 });
+    if (zoneIndex === null) clearSelection();
+    else openZonePanel(zones[zoneIndex].id);
+  }
+
+  function renderHandle(edge: ZoneEdge): ReactNode {
+    const divider = findDivider(shares, selectedIndex, edge);
+    return (
+      divider && (
+        <DividerHandle
+          edge={edge}
+          angle={arcs[selectedIndex][`${edge}Angle`] + rotationAngle}
+          ringSize={size}
+          fullTurnPct={fullTurnPct}
+          range={calculateDividerRange(shares, divider)}
+          onDragStart={() => startDrag(divider)}
+          onDragStep={stepDrag}
+          onDragEnd={endDrag}
+        />
+      )
+    );
+  }
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('studio.ringLabel', {
+        fruits: formatFruitList(getFruitIds(zones), fruitsById) || t('studio.noFruit'),
+      })}
+      style={[layout.centered, { alignSelf: 'center', padding: RING_MARGIN }]}
+    >
+      <GestureDetector gesture={Gesture.Tap().runOnJS(true).maxDistance(10).onStart(selectZoneAt)} touchAction="pan-y">
+        <Animated.View
+          style={[
+            layout.centered,
+            {
+              transform: [{ rotate: `${rotationAngle}rad` }],
+              transitionProperty: 'transform',
+              transitionDuration: rotationPct === null && !isMotionReduced ? MOTION_DURATION_MS : 0,
+            },
+          ]}
+        >
+          <PlatterRing zones={zones} size={size} detail="full" isAnimated hasEmptyBowl={hasSelection} />
+          {hasSelection && <SelectionOutline arc={arcs[selectedIndex]} />}
+          {zones.map(
+            (zone, index) =>
+              isZoneOutOfSeason(zone, fruitsById, month) && (
+                <SeasonBadge
+                  key={zone.id}
+                  angle={(arcs[index].startAngle + arcs[index].endAngle) / 2}
+                  ringSize={size}
+                />
+              ),
+          )}
+        </Animated.View>
+      </GestureDetector>
+      {hasSelection && (
+        <>
+          <SelectedZoneLabel zone={zones[selectedIndex]} ringSize={size} />
+          {renderHandle('start')}
+          {renderHandle('end')}
+        </>
+      )}
+    </View>
+  );
+}

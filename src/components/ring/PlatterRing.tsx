@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+
+import { MINT_IMAGE } from '@/catalog/fruitArt';
+import { PLATE_COLORS } from '@/catalog/plateColors';
+import type { ZoneShare } from '@/domain/platter';
+import { calculateZoneArcs, RING_INNER_RADIUS, type Arc } from '@/domain/ringGeometry';
+import type { RingDetail } from '@/domain/ringLayout';
+import { getShares } from '@/domain/zones';
+import { useLoadTracker } from '@/hooks/useLoadTracker';
+import { RADIUS } from '@/theme/tokens';
+
+import { positionSquare } from './RingCanvas';
+import { RingPlate } from './RingPlate';
+import { SettleAnimation } from './SettleAnimation';
+import { ZonePieces } from './ZonePieces';
+import { layout } from '../ui/layout';
+
+type Props = {
+  zones: (ZoneShare & { id?: string })[];
+  /** The diameter in points. */
+  size: number;
+  detail?: RingDetail;
+  /** Leaves the mint sprig out of the center bowl. */
+  hasEmptyBowl?: boolean;
+  /** Animates a zone's pieces when its fruit changes. */
+  isAnimated?: boolean;
+  /** Called once every bitmap has loaded. */
+  onLoad?: () => void;
+};
+
+/** Rounded, because the difference of two angles varies in its last bits with the zone's position. */
+function calculateSweepAngle({ startAngle, endAngle }: Arc): number {
+  return Number((endAngle - startAngle).toFixed(10));
+}
+
+/** A platter seen from above. It is decorative: the row or card around it describes the platter. */
+export function PlatterRing({ zones, size, detail = 'thumbnail', hasEmptyBowl, isAnimated, onLoad }: Props): ReactNode {
+  const arcs = calculateZoneArcs(getShares(zones));
+  const filledZoneCount = zones.filter((zone) => zone.fruitId !== null).length;
+  const getLoadHandler = useLoadTracker(filledZoneCount + (hasEmptyBowl ? 0 : 1), onLoad);
+
+  return (
+    <View aria-hidden style={[styles.ring, { width: size, height: size }]}>
+      <RingPlate zones={zones} arcs={arcs} />
+      {zones.map(({ id, fruitId }, index) => {
+        const pieces = fruitId !== null && (
+          <ZonePieces
+            fruitId={fruitId}
+            sweepAngle={calculateSweepAngle(arcs[index])}
+            detail={detail}
+            onLoad={getLoadHandler(index)}
+          />
+        );
+        return (
+          <View
+            key={id ?? index}
+            style={[StyleSheet.absoluteFill, { transform: [{ rotate: `${arcs[index].startAngle}rad` }] }]}
+          >
+            {isAnimated ? <SettleAnimation fruitId={fruitId}>{pieces}</SettleAnimation> : pieces}
+          </View>
+        );
+      })}
+      <View style={[layout.centered, styles.bowl, { borderWidth: size / 70 }, detail === 'full' && styles.bowlShadow]}>
+        {!hasEmptyBowl && (
+          <Image source={MINT_IMAGE} fadeDuration={0} onLoad={getLoadHandler('mint')} style={styles.mint} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: { overflow: 'hidden', pointerEvents: 'none' },
+  bowl: {
+    ...positionSquare({ x: 0, y: 0 }, 2 * RING_INNER_RADIUS + 0.02),
+    borderRadius: RADIUS.pill,
+    borderColor: PLATE_COLORS.plate,
+    backgroundColor: PLATE_COLORS.bowl,
+  },
+  bowlShadow: { boxShadow: '0 1px 6px #00000047' },
+  mint: { width: '82%', height: '82%' },
+});

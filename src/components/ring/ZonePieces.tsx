@@ -1,0 +1,27 @@
+import { memo, type ReactNode } from 'react';
+import { Image } from 'react-native';
+
+import { getFruitArt } from '@/catalog/fruitArt';
+import { layoutPieces, type RingDetail } from '@/domain/ringLayout';
+import { useLoadTracker } from '@/hooks/useLoadTracker';
+
+import { positionSquare } from './RingCanvas';
+
+type Props = { fruitId: string; sweepAngle: number; detail: RingDetail; onLoad?: () => void };
+
+/** The pieces of a zone that starts at the top. The parent rotates them, so a zone that only moves keeps its layout. */
+export const ZonePieces = memo(function ZonePieces({ fruitId, sweepAngle, detail, onLoad }: Props): ReactNode {
+  const { pieceImage, pieceShape } = getFruitArt(fruitId);
+  const placements = layoutPieces({ startAngle: 0, endAngle: sweepAngle }, pieceShape, detail);
+  const getLoadHandler = useLoadTracker(placements.length, onLoad);
+
+  return placements.map((placement, index) => (
+    <Image
+      key={index}
+      source={pieceImage}
+      fadeDuration={0}
+      onLoad={getLoadHandler(index)}
+      style={[positionSquare(placement, placement.size), { transform: [{ rotate: `${placement.rotation}rad` }] }]}
+    />
+  ));
+});

@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { PORTION_LEVELS } from '@/domain/platter';
+import { calculateServedWeightG } from '@/domain/portions';
+import { MONTHS } from '@/domain/seasons';
+import { useFruitsById } from '@/hooks/fruits';
+import { useDraft, useDraftActions, useFormatters } from '@/hooks/runtime';
+import { useCurrentMonth } from '@/hooks/today';
+import { formatMonth, formatShortMonth } from '@/i18n/phrases';
+import { SPACING } from '@/theme/tokens';
+
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { RowCard } from '../ui/Card';
+import { Chip } from '../ui/Chip';
+import { RadioRow } from '../ui/RadioRow';
+import { Section } from '../ui/Section';
+import { Sheet } from '../ui/Sheet';
+
+export function EventSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { formatWeight } = useFormatters();
+  const fruitsById = useFruitsById();
+  const currentMonth = useCurrentMonth();
+  const { editDraft } = useDraftActions();
+  const draft = useDraft((state) => state.draft);
+  if (!draft) return null;
+
+  const comingMonths = [...MONTHS.slice(currentMonth), ...MONTHS.slice(0, currentMonth - 1)];
+  const selectedMonth = draft.eventMonth ?? currentMonth;
+
+  return (
+    <Sheet
+      title={t('event.monthTitle')}
+      onClose={onClose}
+      footer={<Button label={t('common.done')} onPress={onClose} />}
+    >
+      <View role="radiogroup" aria-label={t('event.monthTitle')} style={styles.months}>
+        <Chip
+          role="radio"
+          label={t('event.thisMonth')}
+          isSelected={selectedMonth === currentMonth}
+          isInGrid
+          onPress={() => editDraft(() => ({ eventMonth: null }))}
+        />
+        {comingMonths.map((month) => (
+          <Chip
+            key={month}
+            role="radio"
+            label={formatShortMonth(month)}
+            aria-label={formatMonth(month)}
+            isSelected={month === selectedMonth}
+            isInGrid
+            onPress={() => editDraft(() => ({ eventMonth: month }))}
+          />
+        ))}
+      </View>
+      <Section title={t('event.portionTitle')}>
+        <RowCard>
+          {PORTION_LEVELS.map(({ id, portionPct }) => {
+            const weightPerGuestG = calculateServedWeightG({ ...draft, guestCount: 1, portionPct }, fruitsById);
+            return (
+              <RadioRow
+                key={id}
+                title={t(`event.portions.${id}.title`)}
+                details={t(`event.portions.${id}.details`)}
+                trailing={
+                  weightPerGuestG > 0 && (
+                    <AppText variant="caption" color="textSecondary">
+                      {t('studio.perGuest', { amount: formatWeight(weightPerGuestG, draft.units) })}
+                    </AppText>
+                  )
+                }
+                isSelected={portionPct === draft.portionPct}
+                onPress={() => editDraft(() => ({ portionPct }))}
+              />
+            );
+          })}
+        </RowCard>
+      </Section>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  months: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
+});

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { findZoneProblem } from '@/domain/designs';
+import { useSaveDraft } from '@/hooks/platters';
+import { useDraft, useDraftActions } from '@/hooks/runtime';
+import { describeZoneProblem } from '@/i18n/phrases';
+
+import { Button } from '../ui/Button';
+import { Dialog } from '../ui/Dialog';
+import { Notice } from '../ui/Notice';
+
+export function LeaveGuardDialog(): ReactNode {
+  const { t } = useTranslation();
+  const saveDraft = useSaveDraft();
+  const { discardChanges, confirmLeave, cancelLeave } = useDraftActions();
+  const draft = useDraft((state) => (state.pendingLeave ? state.draft : null));
+  if (!draft) return null;
+
+  const problem = findZoneProblem(draft.zones);
+
+  function discardAndLeave(): void {
+    discardChanges();
+    confirmLeave();
+  }
+
+  return (
+    <Dialog
+      title={t('studio.guard.title')}
+      message={t('studio.guard.message', { name: draft.name })}
+      onDismiss={cancelLeave}
+    >
+      {problem && (
+        <Notice
+          tone="warning"
+          icon="alert-circle"
+          text={t('studio.guard.cannotSave', { reason: describeZoneProblem(problem) })}
+        />
+      )}
+      <Button label={t('common.save')} disabled={problem !== null} onPress={() => saveDraft(undefined, confirmLeave)} />
+      <Button variant="danger" label={t('common.discard')} onPress={discardAndLeave} />
+      <Button variant="secondary" label={t('common.cancel')} onPress={cancelLeave} />
+    </Dialog>
+  );
+}

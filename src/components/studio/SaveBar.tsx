@@ -1,0 +1,100 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { findZoneProblem } from '@/domain/designs';
+import { sumNumbers } from '@/domain/numbers';
+import { MAX_ZONE_COUNT, TOTAL_SHARE_PCT, type Platter, type Zone } from '@/domain/platter';
+import { balanceZones, getShares } from '@/domain/zones';
+import { navigateToListPicker } from '@/hooks/navigation';
+import { useSaveDraft } from '@/hooks/platters';
+import { useDraftActions } from '@/hooks/runtime';
+import { useLayoutClass } from '@/hooks/useLayoutClass';
+import { useAddZone } from '@/hooks/zoneEdits';
+import { describeZoneProblem } from '@/i18n/phrases';
+import { showSnackbar } from '@/stores/snackbar';
+import { createThemedStyles } from '@/theme/theme';
+import { SPACING } from '@/theme/tokens';
+
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Icon } from '../ui/Icon';
+import { layout } from '../ui/layout';
+
+export function SaveBar({ zones }: { zones: Zone[] }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { isNarrow, isSingleColumn } = useLayoutClass();
+  const { editZones } = useDraftActions();
+  const addZone = useAddZone();
+  const saveDraft = useSaveDraft();
+
+  const totalPct = sumNumbers(getShares(zones));
+  const isBalanced = totalPct === TOTAL_SHARE_PCT;
+  const problem = findZoneProblem(zones);
+
+  function confirmSave(platter: Platter): void {
+    showSnackbar({
+      text: t('studio.saved'),
+      action: { label: t('platters.addToList'), onPress: () => navigateToListPicker([platter.id]) },
+    });
+  }
+
+  return (
+    <View style={[layout.wrappingRow, styles.bar]}>
+      <View accessible style={problem && isSingleColumn ? [layout.wrappingRow, styles.fullWidth] : layout.fill}>
+        <View style={styles.total}>
+          {!problem && <Icon name="checkmark-circle" color="action" />}
+          <AppText
+            testID="share-total"
+            aria-label={t('studio.total', { totalPct })}
+            variant="bodyStrong"
+            color={isBalanced ? 'text' : 'danger'}
+          >
+            {totalPct}%
+          </AppText>
+        </View>
+        {problem && (
+          <AppText variant="caption" color={isBalanced ? 'warning' : 'danger'}>
+            {describeZoneProblem(problem)}
+          </AppText>
+        )}
+      </View>
+      {!isBalanced && (
+        <Button
+          isInRow={isSingleColumn}
+          variant="secondary"
+          label={t('studio.balance')}
+          onPress={() => editZones(balanceZones)}
+        />
+      )}
+      {isBalanced && !isSingleColumn && (
+        <Button
+          variant="secondary"
+          icon={isNarrow ? undefined : 'add'}
+          label={t('studio.addZone')}
+          disabled={zones.length === MAX_ZONE_COUNT}
+          onPress={addZone}
+        />
+      )}
+      <Button
+        isInRow={isSingleColumn}
+        label={t('common.save')}
+        disabled={problem !== null}
+        onPress={() => saveDraft(undefined, confirmSave)}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  total: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  fullWidth: { width: '100%' },
+}));

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Zone } from '@/domain/platter';
+import { swapOutOfSeasonZones } from '@/domain/swaps';
+import { isZoneOutOfSeason } from '@/domain/zones';
+import { useFruitsById } from '@/hooks/fruits';
+import { useDraftActions } from '@/hooks/runtime';
+import { useSettings } from '@/hooks/settings';
+import { useDraftMonth } from '@/hooks/today';
+import { formatMonth } from '@/i18n/phrases';
+import { showSnackbar } from '@/stores/snackbar';
+
+import { Notice } from '../ui/Notice';
+
+/** Offers to swap all out-of-season zones at once, when there are several. */
+export function SeasonNotice({ zones }: { zones: Zone[] }): ReactNode {
+  const { t } = useTranslation();
+  const { region } = useSettings();
+  const fruitsById = useFruitsById();
+  const month = useDraftMonth();
+  const { editZones } = useDraftActions();
+
+  function countOutOfSeasonZones(candidateZones: Zone[]): number {
+    return candidateZones.filter((zone) => isZoneOutOfSeason(zone, fruitsById, month)).length;
+  }
+
+  const zoneCount = countOutOfSeasonZones(zones);
+  if (zoneCount < 2) return null;
+
+  function swapAllZones(): void {
+    const swappedZones = swapOutOfSeasonZones(zones, fruitsById, month);
+    const swappedCount = zoneCount - countOutOfSeasonZones(swappedZones);
+    editZones(() => swappedZones);
+    showSnackbar({ text: swappedCount > 0 ? t('swap.swapped', { count: swappedCount }) : t('swap.none') });
+  }
+
+  return (
+    <Notice
+      tone="warning"
+      icon="alert-circle"
+      text={t('swap.notice', { zoneCount, month: formatMonth(month), region: t(`regions.${region}`) })}
+      action={{ label: t('swap.all'), onPress: swapAllZones }}
+    />
+  );
+}

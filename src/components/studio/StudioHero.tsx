@@ -1,0 +1,109 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { MAX_GUEST_COUNT, MIN_GUEST_COUNT, type PlatterDesign } from '@/domain/platter';
+import { calculateServedWeightG } from '@/domain/portions';
+import { useFruitsById } from '@/hooks/fruits';
+import { useDraftActions, useFormatters } from '@/hooks/runtime';
+import { useLayoutClass } from '@/hooks/useLayoutClass';
+import { joinDetails } from '@/i18n/phrases';
+import { createThemedStyles } from '@/theme/theme';
+import { SPACING } from '@/theme/tokens';
+
+import { EditableRing } from '../ring/EditableRing';
+import { PlatterRing } from '../ring/PlatterRing';
+import { AppText } from '../ui/AppText';
+import { HeroCard } from '../ui/HeroCard';
+import { layout } from '../ui/layout';
+import { Stepper } from '../ui/Stepper';
+import { Touchable } from '../ui/Touchable';
+
+function GuestStepper({ guestCount }: { guestCount: number }): ReactNode {
+  const { t } = useTranslation();
+  const { editDraft } = useDraftActions();
+  return (
+    <Stepper
+      isOnHero
+      label={t('common.guests')}
+      caption={t('common.guestNoun', { count: guestCount })}
+      value={guestCount}
+      min={MIN_GUEST_COUNT}
+      max={MAX_GUEST_COUNT}
+      onChange={(getValue) => editDraft((draft) => ({ guestCount: getValue(draft.guestCount) }), 'guestCount')}
+    />
+  );
+}
+
+function ServedWeight({ draft, showsPerGuest }: { draft: PlatterDesign; showsPerGuest?: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatWeight } = useFormatters();
+  const { isSingleColumn } = useLayoutClass();
+  const servedWeightG = calculateServedWeightG(draft, useFruitsById());
+  const perGuestText = t('studio.perGuest', { amount: formatWeight(servedWeightG / draft.guestCount, draft.units) });
+
+  return (
+    <View accessible style={isSingleColumn ? styles.fullWidth : layout.fill}>
+      <AppText variant={showsPerGuest ? 'title' : 'heading'} color="onHero">
+        {formatWeight(servedWeightG, draft.units)}
+      </AppText>
+      <AppText variant="caption" color="onHeroSecondary">
+        {joinDetails(t('studio.served'), showsPerGuest && perGuestText)}
+      </AppText>
+    </View>
+  );
+}
+
+export function StudioHero({ draft, ringSize }: { draft: PlatterDesign; ringSize: number }): ReactNode {
+  const styles = useStyles();
+  return (
+    <HeroCard style={styles.hero}>
+      <EditableRing zones={draft.zones} size={ringSize} />
+      <View style={[layout.spreadRow, styles.summary]}>
+        <ServedWeight draft={draft} showsPerGuest />
+        <GuestStepper guestCount={draft.guestCount} />
+      </View>
+    </HeroCard>
+  );
+}
+
+/** Covers the top of the list once the large ring has scrolled away. */
+export function CompactStudioHero({
+  draft,
+  onRingPress,
+}: {
+  draft: PlatterDesign;
+  onRingPress: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { isNarrow, isShort } = useLayoutClass();
+  return (
+    <View style={styles.pinned}>
+      <HeroCard style={[layout.row, styles.compactHero]}>
+        <Touchable aria-label={t('studio.showRing')} onPress={onRingPress}>
+          <PlatterRing zones={draft.zones} size={isShort ? 56 : 76} />
+        </Touchable>
+        {!isNarrow && <ServedWeight draft={draft} />}
+        <GuestStepper guestCount={draft.guestCount} />
+      </HeroCard>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  hero: { padding: 0, paddingTop: SPACING.xs },
+  summary: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  fullWidth: { width: '100%' },
+  pinned: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+    backgroundColor: colors.background,
+  },
+  compactHero: { justifyContent: 'space-between', padding: SPACING.sm, paddingRight: SPACING.lg },
+}));

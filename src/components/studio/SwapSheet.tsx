@@ -1,0 +1,101 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getFruit, type Fruit } from '@/domain/fruit';
+import type { PlatterDesign } from '@/domain/platter';
+import { calculatePurchaseQuantities } from '@/domain/portions';
+import { findSwapSuggestions } from '@/domain/swaps';
+import { getFruitIds, updateZone } from '@/domain/zones';
+import { useFruitsById } from '@/hooks/fruits';
+import { useOpenFruitPicker } from '@/hooks/navigation';
+import { useFormatters } from '@/hooks/runtime';
+import { useSettings } from '@/hooks/settings';
+import { useDraftMonth } from '@/hooks/today';
+import { useSetZoneFruit } from '@/hooks/zoneEdits';
+import { describeAvailability, formatInlineName, formatMonth, joinDetails } from '@/i18n/phrases';
+
+import { FruitTile } from '../fruits/FruitImage';
+import { AppText } from '../ui/AppText';
+import { Button, ButtonRow } from '../ui/Button';
+import { RowCard } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
+import { Notice } from '../ui/Notice';
+import { Sheet } from '../ui/Sheet';
+
+type Props = { draft: PlatterDesign; zoneId: string; fruitId: string; onClose: () => void };
+
+export function SwapSheet({ draft, zoneId, fruitId, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { formatUnitCount } = useFormatters();
+  const { region } = useSettings();
+  const fruitsById = useFruitsById();
+  const month = useDraftMonth();
+  const setZoneFruit = useSetZoneFruit();
+  const openFruitPicker = useOpenFruitPicker();
+
+  const fruit = getFruit(fruitsById, fruitId);
+  const name = formatInlineName(fruit);
+  const ringFruitIds = getFruitIds(draft.zones);
+  const suggestions = findSwapSuggestions(fruit, { fruitsById, month, ringFruitIds });
+
+  function formatQuantityAfterSwap(newFruit: Fruit): string {
+    const swappedZones = updateZone(draft.zones, zoneId, () => ({ fruitId: newFruit.id }));
+    const zones = swappedZones.filter((zone) => zone.fruitId === newFruit.id);
+    const [{ purchaseUnits }] = calculatePurchaseQuantities([{ ...draft, zones }], fruitsById);
+    return formatUnitCount(purchaseUnits, newFruit);
+  }
+
+  function swapFruit(newFruitId: string): void {
+    onClose();
+    setZoneFruit(zoneId, newFruitId);
+  }
+
+  function pickManually(): void {
+    onClose();
+    openFruitPicker(zoneId);
+  }
+
+  return (
+    <Sheet
+      title={t('swap.title', { name })}
+      subtitle={describeAvailability(fruit)}
+      leading={<FruitTile fruitId={fruitId} size={54} />}
+      onClose={onClose}
+      footer={
+        <ButtonRow>
+          <Button isInRow variant="secondary" label={t('swap.keep')} onPress={onClose} />
+          <Button isInRow variant="secondary" label={t('swap.pickAnother')} onPress={pickManually} />
+        </ButtonRow>
+      }
+    >
+      <AppText variant="smallStrong" color="textSecondary">
+        {t('swap.suggestions', { month: formatMonth(month), region: t(`regions.${region}`) })}
+      </AppText>
+      {suggestions.length === 0 ? (
+        <Notice tone="warning" icon="alert-circle" text={t('swap.none')} />
+      ) : (
+        <RowCard>
+          {suggestions.map(({ fruit: newFruit, reason }) => (
+            <ListRow
+              key={newFruit.id}
+              leading={<FruitTile fruitId={newFruit.id} size={46} />}
+              title={newFruit.name}
+              details={joinDetails(
+                t(`swap.reasons.${reason}`, { name }),
+                newFruit.role === 'garnish' && t('swap.garnish'),
+                ringFruitIds.includes(newFruit.id) && t('swap.alreadyOnRing'),
+              )}
+              trailing={
+                <AppText variant="caption" color="textSecondary">
+                  {formatQuantityAfterSwap(newFruit)}
+                </AppText>
+              }
+              trailingIcon="swap-horizontal"
+              onPress={() => swapFruit(newFruit.id)}
+            />
+          ))}
+        </RowCard>
+      )}
+    </Sheet>
+  );
+}
