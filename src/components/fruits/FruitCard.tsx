@@ -1,0 +1,90 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getFruit, type Fruit } from '@/domain/fruit';
+import { isInSeason } from '@/domain/seasons';
+import { useFruitsById } from '@/hooks/fruits';
+import { capitalizeText, formatList, joinDetails } from '@/i18n/phrases';
+import { RADIUS, SPACING } from '@/theme/tokens';
+
+import { FruitTile } from './FruitImage';
+import { AppText } from '../ui/AppText';
+import { TouchableCard } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
+import { layout } from '../ui/layout';
+import { Tag } from '../ui/Tag';
+
+type Props = {
+  fruit: Fruit;
+  month: number;
+  width: number;
+  onOpen: (fruitId: string) => void;
+  /** Adds a button that picks the fruit without opening its detail. */
+  onPick?: (fruitId: string) => void;
+};
+
+function findShortestLabel(labels: string[]): string {
+  return labels.reduce((shortest, label) => (label.length < shortest.length ? label : shortest));
+}
+
+export const FruitCard = memo(function FruitCard({ fruit, month, width, onOpen, onPick }: Props): ReactNode {
+  const { t } = useTranslation();
+  const fruitsById = useFruitsById();
+  const isFruitInSeason = isInSeason(fruit, month);
+  const seasonText = t(isFruitInSeason ? 'fruits.inSeason' : 'fruits.outOfSeason');
+  // One flavor and one fruit, chosen to fit on a line. The detail lists them all.
+  const pairingLabels = [
+    capitalizeText(findShortestLabel(fruit.pairingTags)),
+    findShortestLabel(fruit.pairsWith.map((fruitId) => getFruit(fruitsById, fruitId).name)),
+  ];
+
+  return (
+    <View style={{ width }}>
+      <TouchableCard
+        aria-label={joinDetails(fruit.name, seasonText, t('fruits.pairsWithName', { name: formatList(pairingLabels) }))}
+        onPress={() => onOpen(fruit.id)}
+        style={styles.card}
+      >
+        <FruitTile fruitId={fruit.id} size={112} style={styles.tile}>
+          {isFruitInSeason && (
+            <View style={styles.badge}>
+              <Tag tone="raised" icon="leaf" label={seasonText} />
+            </View>
+          )}
+        </FruitTile>
+        <View style={styles.name}>
+          <View style={[styles.swatch, { backgroundColor: fruit.colorHex }]} />
+          <AppText variant="bodyStrong" style={layout.shrink}>
+            {fruit.name}
+          </AppText>
+        </View>
+        <View style={styles.pairings}>
+          {pairingLabels.map((label) => (
+            <Tag key={label} label={label} />
+          ))}
+        </View>
+      </TouchableCard>
+      {onPick && (
+        <View style={styles.pickButton}>
+          <IconButton
+            icon="add"
+            color="action"
+            label={t('fruits.useName', { name: fruit.name })}
+            onPress={() => onPick(fruit.id)}
+          />
+        </View>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: SPACING.sm, padding: SPACING.sm, paddingBottom: SPACING.md },
+  tile: { width: '100%' },
+  badge: { position: 'absolute', left: 6, bottom: 6 },
+  name: { flexDirection: 'row', alignItems: 'center', gap: 5, paddingLeft: 2 },
+  swatch: { width: 9, height: 9, borderRadius: RADIUS.pill },
+  pairings: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+  pickButton: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
+});

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { Image, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { getFruitArt } from '@/catalog/fruitArt';
+import { getFruit } from '@/domain/fruit';
+import { useFruitsById } from '@/hooks/fruits';
+import { useColors } from '@/theme/theme';
+import { RADIUS } from '@/theme/tokens';
+
+import { Icon } from '../ui/Icon';
+import { layout } from '../ui/layout';
+
+/** The alpha of a tile's tint, as two hexadecimal digits. */
+const TINT_ALPHA = '29';
+const IMAGE_TO_TILE_RATIO = 0.86;
+
+type ImageProps = { fruitId: string; size: number; onLoad?: () => void };
+
+export function FruitImage({ fruitId, size, onLoad }: ImageProps): ReactNode {
+  return (
+    <Image
+      source={getFruitArt(fruitId).portraitImage}
+      fadeDuration={0}
+      onLoad={onLoad}
+      style={{ width: size, height: size }}
+    />
+  );
+}
+
+type TileProps = {
+  /** Null draws the tile of an empty zone. */
+  fruitId: string | null;
+  size: number;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+};
+
+/** A fruit's drawing on a tint of its color. */
+export function FruitTile({ fruitId, size, style, children }: TileProps): ReactNode {
+  const colors = useColors();
+  const fruitsById = useFruitsById();
+  const backgroundColor = fruitId === null ? colors.tagFill : getFruit(fruitsById, fruitId).colorHex + TINT_ALPHA;
+
+  return (
+    <View
+      style={[layout.centered, { width: size, height: size, borderRadius: RADIUS.control, backgroundColor }, style]}
+    >
+      {fruitId === null ? (
+        <Icon name="add" size={24} color="brand" />
+      ) : (
+        <FruitImage fruitId={fruitId} size={size * IMAGE_TO_TILE_RATIO} />
+      )}
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,110 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { UNIT_LABELS, type Fruit } from '@/domain/fruit';
+import type { Units } from '@/domain/platter';
+import { formatPriceInput, REGION_CURRENCY_CODES } from '@/domain/prices';
+import { MAX_UNIT_WEIGHT_G } from '@/domain/schemas/fields';
+import { createShopUnitFormSchema } from '@/domain/schemas/shopUnitForm';
+import { formatWeightInput, WEIGHT_UNITS_BY_SYSTEM } from '@/domain/weights';
+import { useFormatters } from '@/hooks/runtime';
+import { useSettings } from '@/hooks/settings';
+import { useResetShopUnit, useSaveShopUnit, useShopUnits } from '@/hooks/shopUnits';
+import { useServices } from '@/services/ServicesContext';
+
+import { Button, ButtonRow } from '../ui/Button';
+import { ChipGroup } from '../ui/ChipGroup';
+import { FormField } from '../ui/FormField';
+import { FormSheet } from '../ui/FormSheet';
+
+const EXAMPLE_PRICE_MINOR = 249;
+
+type Props = { fruit: Fruit; units: Units; onClose: () => void };
+
+export function ShopUnitSheet({ fruit, units, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { locale } = useServices();
+  const { region } = useSettings();
+  const { formatWeight } = useFormatters();
+  const saveShopUnit = useSaveShopUnit();
+  const resetShopUnit = useResetShopUnit();
+  const canReset = useShopUnits().some(({ fruitId }) => fruitId === fruit.id);
+
+  const currencyCode = fruit.price?.currencyCode ?? locale.currencyCode ?? REGION_CURRENCY_CODES[region];
+  const { text: weightText, weightUnit } = formatWeightInput(fruit.unitWeightG, units);
+  const { control, handleSubmit } = useForm({
+    defaultValues: {
+      unitLabel: fruit.unitLabel,
+      weightText,
+      weightUnit,
+      priceText: fruit.price ? formatPriceInput(fruit.price) : '',
+    },
+    resolver: zodResolver(createShopUnitFormSchema(currencyCode)),
+  });
+  const { field: unitLabelField } = useController({ control, name: 'unitLabel' });
+  const { field: weightUnitField } = useController({ control, name: 'weightUnit', rules: { deps: 'weightText' } });
+  const submitForm = handleSubmit((shopUnit) => saveShopUnit({ ...shopUnit, fruitId: fruit.id }, onClose));
+  const perUnit = t(`unitLabels.${unitLabelField.value}.per`);
+
+  return (
+    <FormSheet
+      control={control}
+      title={t('shopUnit.title')}
+      subtitle={fruit.name}
+      onClose={onClose}
+      footer={
+        <ButtonRow>
+          {canReset && (
+            <Button
+              isInRow
+              variant="secondary"
+              label={t('shopUnit.reset')}
+              onPress={() => resetShopUnit(fruit.id, onClose)}
+            />
+          )}
+          <Button isInRow label={t('common.save')} onPress={submitForm} />
+        </ButtonRow>
+      }
+    >
+      <ChipGroup
+        label={t('shopUnit.soldAs')}
+        options={UNIT_LABELS}
+        value={unitLabelField.value}
+        getLabel={(option) => t(`unitLabels.${option}.name`)}
+        onChange={unitLabelField.onChange}
+      />
+      <FormField
+        control={control}
+        name="weightText"
+        label={t('shopUnit.weight', { perUnit })}
+        invalidText={t(weightUnitField.value === 'g' ? 'shopUnit.invalidGrams' : 'shopUnit.invalidWeight', {
+          max: formatWeight(MAX_UNIT_WEIGHT_G, units),
+        })}
+        inputMode="decimal"
+        selectTextOnFocus
+        trailing={
+          <ChipGroup
+            label={t('units.title')}
+            options={WEIGHT_UNITS_BY_SYSTEM[units]}
+            value={weightUnitField.value}
+            getLabel={(option) => option}
+            onChange={weightUnitField.onChange}
+          />
+        }
+      />
+      <FormField
+        control={control}
+        name="priceText"
+        label={t('shopUnit.price', { perUnit, currencyCode })}
+        placeholder={t('shopUnit.optional')}
+        invalidText={t('shopUnit.invalidPrice', {
+          example: formatPriceInput({ amountMinor: EXAMPLE_PRICE_MINOR, currencyCode }),
+        })}
+        inputMode="decimal"
+        selectTextOnFocus
+      />
+    </FormSheet>
+  );
+}

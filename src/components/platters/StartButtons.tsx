@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useStartPlatter } from '@/hooks/navigation';
+
+import { UnfinishedRing } from '../ring/UnfinishedRing';
+import { Button } from '../ui/Button';
+import { MessageState } from '../ui/MessageState';
+
+export function StartButtons(): ReactNode {
+  const { t } = useTranslation();
+  const startPlatter = useStartPlatter();
+  return (
+    <>
+      <Button label={t('platters.fromTemplate')} onPress={() => router.navigate('/templates')} />
+      <Button variant="secondary" label={t('platters.startBlank')} onPress={() => startPlatter(null)} />
+    </>
+  );
+}
+
+export function NoPlattersState(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <MessageState
+      illustration={<UnfinishedRing />}
+      title={t('platters.empty.title')}
+      message={t('platters.empty.message')}
+    >
+      <StartButtons />
+    </MessageState>
+  );
+}

@@ -1,0 +1,149 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Units } from '@/domain/platter';
+import type { SourceStatus } from '@/domain/shopping/contributions';
+import { setItemQuantity } from '@/domain/shopping/items';
+import { MAX_MANUAL_QUANTITY, type FruitItem, type ShoppingItem } from '@/domain/shopping/shoppingList';
+import { useFruitsById } from '@/hooks/fruits';
+import { useFormatters } from '@/hooks/runtime';
+import type { ItemUpdate } from '@/hooks/shoppingLists';
+import { useLayoutClass } from '@/hooks/useLayoutClass';
+import { formatItemName } from '@/i18n/phrases';
+import { SPACING } from '@/theme/tokens';
+
+import { FruitImage } from '../fruits/FruitImage';
+import { AppText } from '../ui/AppText';
+import { CheckMark } from '../ui/CheckMark';
+import { Icon } from '../ui/Icon';
+import { layout } from '../ui/layout';
+import { Stepper } from '../ui/Stepper';
+import { Tag } from '../ui/Tag';
+import { Touchable } from '../ui/Touchable';
+
+const IMAGE_SIZE = 38;
+
+type DetailsProps = { item: FruitItem; units: Units; sources: SourceStatus[] };
+
+function FruitItemDetails({ item, units, sources }: DetailsProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber, formatUnitSize } = useFormatters();
+  const itemPlatterIds = new Set(item.sources.map((source) => source.platterId));
+  const itemSources = sources.filter((source) => itemPlatterIds.has(source.platterId));
+  const hasRemovedSource = itemSources.some((source) => source.isRemoved);
+  const hasIncrease = item.increaseUnits > 0;
+
+  return (
+    <>
+      <AppText variant="caption" color="textSecondary">
+        {formatUnitSize(item, units)}
+      </AppText>
+      <AppText variant="caption" color="textSecondary" numberOfLines={3}>
+        {itemSources.map((source) => source.platterName).join(', ') || t('shopping.noSource')}
+      </AppText>
+      {(item.isManual || hasRemovedSource || hasIncrease) && (
+        <View style={styles.tags}>
+          {item.isManual && <Tag label={t('shopping.manual')} />}
+          {item.isManual && (
+            <AppText variant="caption" color="textSecondary">
+              {t('shopping.computed', { quantity: formatNumber(item.computedUnits) })}
+            </AppText>
+          )}
+          {hasIncrease && (
+            <Tag tone="warning" label={t('shopping.increase', { quantity: formatNumber(item.increaseUnits) })} />
+          )}
+          {hasRemovedSource && <Tag tone="warning" label={t('shopping.sourceRemoved')} />}
+        </View>
+      )}
+    </>
+  );
+}
+
+type Props = {
+  item: ShoppingItem;
+  units: Units;
+  /** All sources of the list. */
+  sources: SourceStatus[];
+  onToggle: (item: ShoppingItem) => void;
+  onUpdate: (update: ItemUpdate) => void;
+  onOpen: (itemId: string) => void;
+};
+
+export const ItemRow = memo(function ItemRow({ item, units, sources, onToggle, onUpdate, onOpen }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { isNarrow, isSingleColumn } = useLayoutClass();
+  const name = formatItemName(item, useFruitsById());
+  const isSkipped = item.quantityUnits === 0;
+  const isMuted = item.checked || isSkipped;
+
+  return (
+    <View testID="shopping-item" style={styles.row}>
+      <Touchable
+        role="checkbox"
+        aria-label={name}
+        aria-checked={item.checked}
+        onPress={() => onToggle(item)}
+        style={styles.checkbox}
+      >
+        <CheckMark isChecked={item.checked} />
+        {!isNarrow && (
+          <View style={[layout.centered, styles.image, isMuted && styles.muted]}>
+            {item.kind === 'fruit' ? (
+              <FruitImage fruitId={item.fruitId} size={IMAGE_SIZE} />
+            ) : (
+              <Icon name="basket-outline" size={26} color="brand" />
+            )}
+          </View>
+        )}
+      </Touchable>
+      <View style={styles.content}>
+        <Touchable
+          accessibilityHint={t('shopping.itemHint')}
+          onPress={() => onOpen(item.id)}
+          style={[styles.summary, isSingleColumn && styles.fullWidth]}
+        >
+          <AppText
+            variant="bodyStrong"
+            color={isMuted ? 'textSecondary' : 'text'}
+            style={isSkipped && styles.struckThrough}
+          >
+            {name}
+          </AppText>
+          {item.kind === 'fruit' && <FruitItemDetails item={item} units={units} sources={sources} />}
+        </Touchable>
+        <Stepper
+          label={t('shopping.quantityOf', { name })}
+          value={item.quantityUnits}
+          min={0}
+          max={MAX_MANUAL_QUANTITY}
+          onChange={(getValue) =>
+            onUpdate({
+              itemId: item.id,
+              updateItem: (current) => setItemQuantity(current, getValue(current.quantityUnits)),
+            })
+          }
+        />
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', paddingRight: 6 },
+  checkbox: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingLeft: 10, paddingRight: 6 },
+  image: { width: IMAGE_SIZE, marginRight: 2 },
+  muted: { opacity: 0.5 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingVertical: SPACING.sm,
+  },
+  summary: { flexGrow: 1, flexBasis: 104, justifyContent: 'center' },
+  fullWidth: { flexBasis: '100%' },
+  struckThrough: { textDecorationLine: 'line-through' },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs, marginTop: 2 },
+});

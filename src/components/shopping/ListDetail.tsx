@@ -1,0 +1,104 @@
+import { useFocusEffect } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { recalculateList } from '@/domain/shopping/consolidation';
+import { findListChange, getSourceStatuses } from '@/domain/shopping/contributions';
+import { isFruitItem, type ListWithPlatters } from '@/domain/shopping/shoppingList';
+import { useFruitsById } from '@/hooks/fruits';
+import { navigateToLists } from '@/hooks/navigation';
+import { useUpdateShoppingList } from '@/hooks/shoppingLists';
+import { useServices } from '@/services/ServicesContext';
+import { showSnackbar } from '@/stores/snackbar';
+
+import { FruitItemSheet } from './FruitItemSheet';
+import { ItemList } from './ItemList';
+import { ListHero } from './ListHero';
+import { ListMenu } from './ListMenu';
+import { NewTextItemSheet, TextItemSheet } from './TextItemSheet';
+import { Button } from '../ui/Button';
+import { Dialog } from '../ui/Dialog';
+import { layout } from '../ui/layout';
+import { Notice } from '../ui/Notice';
+import { ScreenScrollView } from '../ui/Screen';
+import { HeaderButton, ScreenHeader } from '../ui/ScreenHeader';
+
+export function ListDetail({ list, platters }: ListWithPlatters): ReactNode {
+  const { t } = useTranslation();
+  const updateList = useUpdateShoppingList(list.id);
+  const [openItemId, setOpenItemId] = useState<string | null>(null);
+  const [isAddingItem, setIsAddingItem] = useState(false);
+  const [isAskingAboutManualItems, setIsAskingAboutManualItems] = useState(false);
+  useFocusEffect(useServices().keepScreenAwake);
+
+  const sources = getSourceStatuses(list.sources, platters);
+  const change = findListChange({ list, platters }, useFruitsById());
+  const manualItemCount = list.items.filter((item) => isFruitItem(item) && item.isManual).length;
+  const openItem = list.items.find((item) => item.id === openItemId);
+  const closeItem = (): void => setOpenItemId(null);
+  const closeQuestion = (): void => setIsAskingAboutManualItems(false);
+
+  function runRecalculation(options: { keepsManualQuantities: boolean }): void {
+    updateList(
+      (stored, context) => recalculateList(stored, options, context),
+      () => {
+        closeQuestion();
+        showSnackbar({ text: t('shopping.recalculated') });
+      },
+    );
+  }
+
+  const recalculateAction = {
+    label: t('shopping.recalculate'),
+    onPress: () =>
+      manualItemCount > 0 ? setIsAskingAboutManualItems(true) : runRecalculation({ keepsManualQuantities: true }),
+  };
+
+  return (
+    <>
+      <ScreenHeader onBack={navigateToLists}>
+        <View style={[layout.fill, layout.alignEnd]}>
+          <HeaderButton variant="secondary" icon="refresh" {...recalculateAction} />
+        </View>
+        <ListMenu list={list} sources={sources} />
+      </ScreenHeader>
+      <ScreenScrollView>
+        <ListHero list={list} />
+        {change && (
+          <Notice
+            tone="warning"
+            icon="alert-circle"
+            text={t(`shopping.changes.${change}`)}
+            action={recalculateAction}
+          />
+        )}
+        <ItemList list={list} sources={sources} onOpenItem={setOpenItemId} onAddItem={() => setIsAddingItem(true)} />
+      </ScreenScrollView>
+
+      {openItem?.kind === 'fruit' && (
+        <FruitItemSheet list={list} item={openItem} sources={sources} onClose={closeItem} />
+      )}
+      {openItem?.kind === 'text' && <TextItemSheet listId={list.id} item={openItem} onClose={closeItem} />}
+      {isAddingItem && <NewTextItemSheet listId={list.id} onClose={() => setIsAddingItem(false)} />}
+      {isAskingAboutManualItems && (
+        <Dialog
+          title={t('shopping.manualQuestion.title')}
+          message={t('shopping.manualQuestion.message', { count: manualItemCount })}
+          onDismiss={closeQuestion}
+        >
+          <Button
+            label={t('shopping.manualQuestion.keep')}
+            onPress={() => runRecalculation({ keepsManualQuantities: true })}
+          />
+          <Button
+            variant="danger"
+            label={t('shopping.manualQuestion.reset')}
+            onPress={() => runRecalculation({ keepsManualQuantities: false })}
+          />
+          <Button variant="secondary" label={t('common.cancel')} onPress={closeQuestion} />
+        </Dialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+
+import { describeListCost } from '@/documents/listDocuments';
+import { calculateListProgress, type ListProgress } from '@/domain/shopping/items';
+import type { ShoppingList } from '@/domain/shopping/shoppingList';
+import { useDocumentContext } from '@/hooks/fruits';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { joinDetails } from '@/i18n/phrases';
+import { useColors } from '@/theme/theme';
+
+import { AppText } from '../ui/AppText';
+import { HeroCard } from '../ui/HeroCard';
+import { Icon } from '../ui/Icon';
+import { layout } from '../ui/layout';
+import { MAX_TITLE_SCALE } from '../ui/ScreenHeader';
+
+const DIAL_SIZE = 72;
+const STROKE_WIDTH = 7;
+const DIAL_CIRCLE = {
+  cx: DIAL_SIZE / 2,
+  cy: DIAL_SIZE / 2,
+  r: (DIAL_SIZE - STROKE_WIDTH) / 2,
+  strokeWidth: STROKE_WIDTH,
+  fill: 'none',
+};
+const CIRCUMFERENCE = 2 * Math.PI * DIAL_CIRCLE.r;
+
+function ProgressDial({ itemCount, checkedCount, isFinished }: ListProgress): ReactNode {
+  const colors = useColors();
+  return (
+    <View aria-hidden style={[layout.centered, styles.dial]}>
+      <View style={[StyleSheet.absoluteFill, styles.startAtTop]}>
+        <Svg width={DIAL_SIZE} height={DIAL_SIZE}>
+          <Circle {...DIAL_CIRCLE} stroke={colors.heroControl} />
+          {checkedCount > 0 && (
+            <Circle
+              {...DIAL_CIRCLE}
+              stroke={colors.heroAccent}
+              strokeLinecap="round"
+              strokeDasharray={[(CIRCUMFERENCE * checkedCount) / itemCount, CIRCUMFERENCE]}
+            />
+          )}
+        </Svg>
+      </View>
+      {isFinished ? (
+        <Icon name="checkmark" size={32} color="heroAccent" />
+      ) : (
+        <AppText variant={itemCount < 10 ? 'heading' : 'smallStrong'} color="onHero" allowFontScaling={false}>
+          {checkedCount}/{itemCount}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+export function ListHero({ list }: { list: ShoppingList }): ReactNode {
+  const { t } = useTranslation();
+  const costText = describeListCost(list, useDocumentContext());
+  const progress = calculateListProgress(list.items);
+  const statusText = progress.isFinished
+    ? t('shopping.allChecked')
+    : t('shopping.remaining', { count: progress.itemCount - progress.checkedCount });
+  useAnnouncement(statusText);
+
+  return (
+    <HeroCard style={layout.row}>
+      <View style={[layout.fill, styles.text]}>
+        <AppText role="heading" variant="title" color="onHero" maxFontSizeMultiplier={MAX_TITLE_SCALE}>
+          {list.name}
+        </AppText>
+        <AppText variant="small" color="onHeroSecondary">
+          {joinDetails(t('platters.count', { count: list.sources.length }), statusText)}
+        </AppText>
+        {costText && (
+          <AppText variant="smallStrong" color="heroAccent">
+            {costText}
+          </AppText>
+        )}
+      </View>
+      <ProgressDial {...progress} />
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { gap: 2 },
+  dial: { width: DIAL_SIZE, height: DIAL_SIZE },
+  startAtTop: { transform: [{ rotate: '-90deg' }] },
+});
