@@ -9,6 +9,6 @@ module.exports = {
   userInterfaceStyle: expo.userInterfaceStyle,
   experiments: expo.experiments,
   platforms: [...expo.platforms, 'web'],
-  plugins: [['expo-router', { root: '../src/app', sitemap: false }]],
-  web: { output: 'single', favicon: '../assets/app/icon.png' },
+  plugins: [['expo-router', { sitemap: false }]],
+  web: { output: 'single', favicon: require.resolve('../assets/app/icon.png') },
 };

@@ -1,0 +1,14 @@
+// Enables Fast Refresh in the browser, and on a phone defines `location` as the address of the dev machine.
+import '@expo/metro-runtime';
+
+import { registerApp } from '@/registerApp';
+
+import { createDevServices } from './createDevServices';
+import { parseDevOptions } from './devOptions';
+
+const SEASON_SERVER_PORT = 8787;
+
+const seasonApiUrl = process.env.EXPO_PUBLIC_SEASON_API_URL ?? `http://${location.hostname}:${SEASON_SERVER_PORT}`;
+const options = parseDevOptions(`${location.search}&${process.env.EXPO_PUBLIC_DEV_OPTIONS ?? ''}`);
+
+registerApp(createDevServices(seasonApiUrl, options));

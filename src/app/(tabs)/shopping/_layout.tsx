@@ -1,0 +1,3 @@
+export { ThemedStack as default } from '@/components/shell/ThemedStack';
+
+export const unstable_settings = { anchor: 'index' };

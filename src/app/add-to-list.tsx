@@ -1,0 +1,52 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NotFoundScreen } from '@/components/shell/NotFoundState';
+import { FruitCluster } from '@/components/shopping/FruitCluster';
+import { ListBrowser } from '@/components/shopping/ListBrowser';
+import { NewListSheet } from '@/components/shopping/NewListSheet';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { MessageState } from '@/components/ui/MessageState';
+import { Screen, ScreenFooter } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { navigateBack, navigateToList } from '@/hooks/navigation';
+import { useAddPlattersToList } from '@/hooks/shoppingLists';
+
+/** The shopping list picker: puts the platters of the link on a new or an existing list. */
+export default function AddToListScreen(): ReactNode {
+  const { t } = useTranslation();
+  const params = useLocalSearchParams<{ platterIds?: string }>();
+  const addPlatters = useAddPlattersToList();
+  const [isNamingList, setIsNamingList] = useState(false);
+  if (!params.platterIds) return <NotFoundScreen subject="platter" />;
+
+  const platterIds = params.platterIds.split(',');
+  const count = platterIds.length;
+
+  return (
+    <Screen
+      footer={
+        <ScreenFooter>
+          <Button icon="add" label={t('shopping.new')} onPress={() => setIsNamingList(true)} />
+        </ScreenFooter>
+      }
+    >
+      <ScreenHeader title={t('platters.addToList')} onBack={navigateBack} />
+      <ListBrowser
+        cardIcon="add-circle-outline"
+        header={<AppText color="textSecondary">{t('shopping.picker.chooseList', { count })}</AppText>}
+        emptyState={
+          <MessageState
+            illustration={<FruitCluster />}
+            title={t('shopping.picker.firstList')}
+            message={t('shopping.picker.firstListMessage', { count })}
+          />
+        }
+        onPress={(listId) => addPlatters({ listId, platterIds }, () => navigateToList(listId))}
+      />
+      {isNamingList && <NewListSheet platterIds={platterIds} onClose={() => setIsNamingList(false)} />}
+    </Screen>
+  );
+}

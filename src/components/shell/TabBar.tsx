@@ -1,0 +1,75 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useDraft, useDraftActions } from '@/hooks/runtime';
+import { createThemedStyles } from '@/theme/theme';
+
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { layout } from '../ui/layout';
+import { Touchable } from '../ui/Touchable';
+
+export const TABS = [
+  { routeName: 'studio', labelKey: 'tabs.studio', icon: 'pie-chart' },
+  { routeName: 'fruits', labelKey: 'tabs.fruits', icon: 'nutrition' },
+  { routeName: 'index', labelKey: 'tabs.platters', icon: 'albums' },
+  { routeName: 'shopping', labelKey: 'tabs.shopping', icon: 'cart' },
+  { routeName: 'settings', labelKey: 'tabs.settings', icon: 'settings' },
+] as const;
+
+/** Five labels share the screen's width, so they grow less than other text, as in the platforms' own tab bars. */
+const MAX_LABEL_SCALE = 1.2;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { requestLeave } = useDraftActions();
+  const isZonePanelOpen = useDraft((draftState) => draftState.isZonePanelOpen);
+  const activeRoute = state.routes[state.index];
+  const isStudioActive = activeRoute.name === 'studio';
+
+  function handleTabPress(routeName: string): void {
+    if (routeName === activeRoute.name) {
+      // A nested stack responds to this event by returning to its first screen.
+      navigation.emit({ type: 'tabPress', target: activeRoute.key, canPreventDefault: true });
+    } else if (isStudioActive) {
+      requestLeave(() => navigation.navigate(routeName));
+    } else {
+      navigation.navigate(routeName);
+    }
+  }
+
+  // The zone panel takes the tab bar's space, so that the ring stays visible above it.
+  if (isStudioActive && isZonePanelOpen) return null;
+
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {TABS.map(({ routeName, labelKey, icon }) => {
+        const isActive = routeName === activeRoute.name;
+        const color = isActive ? 'brand' : 'textSecondary';
+        return (
+          <Touchable
+            key={routeName}
+            role="tab"
+            aria-label={t(labelKey)}
+            aria-selected={isActive}
+            onPress={() => handleTabPress(routeName)}
+            style={[layout.centered, styles.tab]}
+          >
+            <Icon name={isActive ? icon : `${icon}-outline`} size={24} color={color} />
+            <AppText variant="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+              {t(labelKey)}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
+  tab: { flexGrow: 1, minWidth: 58, minHeight: 54, gap: 2 },
+}));
