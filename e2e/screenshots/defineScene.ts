@@ -1,0 +1,34 @@
+import { findInaccessibleControls } from '../support/accessibility';
+import { PHONE, SMALL_PHONE } from '../support/browser';
+import { expect, test } from '../support/fixtures';
+
+const OUTPUT_DIRECTORY = 'dist/screenshots';
+const ANIMATION_TIMEOUT_MS = 600;
+const DEVICES = { '390': PHONE, '320': SMALL_PHONE };
+
+/** Runs `playScene` on each phone size. Its `captureScreen` saves the screen in both appearances and audits its controls. */
+export function defineScene(title, playScene) {
+  for (const [deviceName, { viewport, insets }] of Object.entries(DEVICES)) {
+    test(`${title} @${deviceName}`, async ({ page }) => {
+      await page.setViewportSize(viewport);
+      const session = await page.context().newCDPSession(page);
+      await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+
+      await playScene(page, async (name) => {
+        await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+        for (const colorScheme of ['dark', 'light']) {
+          await page.emulateMedia({ colorScheme });
+          await page.waitForTimeout(150);
+          await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${deviceName}-${colorScheme}/${name}.png` });
+        }
+        expect.soft(await findInaccessibleControls(page), name).toEqual([]);
+      });
+    });
+  }
+}
+
+export async function scrollDown(page, distance = 5000) {
+  const { width, height } = page.viewportSize();
+  await page.mouse.move(width / 2, height / 2);
+  await page.mouse.wheel(0, distance);
+}

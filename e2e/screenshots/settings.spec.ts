@@ -1,0 +1,36 @@
+import { readFileSync } from 'node:fs';
+
+import { defineScene } from './defineScene';
+import { downloadWith, openApp, openTab, pickBackupFile, pressControl } from '../support/actions';
+
+defineScene('settings', async (page, captureScreen) => {
+  await openApp(page, { sample: 'everyday', seasonSource: 'valid' });
+  await openTab(page, 'Settings');
+  await captureScreen('settings');
+  await pressControl(page, /^Refresh season data/);
+  await pressControl(page, /^Region/);
+  await captureScreen('settings-region');
+  await openApp(page, { seasonSource: 'error' }, '/settings');
+  await pressControl(page, /^Refresh season data/);
+  await pressControl(page, 'Refresh on launch', 'switch');
+  await captureScreen('settings-refresh-failed');
+  await pressControl(page, /^Appearance/);
+  await captureScreen('settings-appearance');
+  await pressControl(page, 'Close');
+  await pressControl(page, /^About/);
+  await captureScreen('settings-about');
+});
+
+defineScene('your data', async (page, captureScreen) => {
+  await openApp(page, { sample: 'everyday' }, '/your-data');
+  const backupText = readFileSync(await (await downloadWith(page, /^Export a backup/)).path(), 'utf8');
+  await captureScreen('data');
+  await pickBackupFile(page, backupText);
+  await captureScreen('data-restore');
+  await pressControl(page, 'Cancel');
+  await pickBackupFile(page, backupText.replace('"guestCount":180', '"guestCount":0'));
+  await captureScreen('data-restore-invalid');
+  await pressControl(page, 'Close');
+  await pressControl(page, /^Erase all data/);
+  await captureScreen('data-erase');
+});

@@ -1,0 +1,52 @@
+import { defineScene, scrollDown } from './defineScene';
+import { openApp, openTab, pressControl } from '../support/actions';
+
+defineScene('shopping', async (page, captureScreen) => {
+  await openApp(page, { sample: 'everyday' });
+  await openTab(page, 'Shopping');
+  await captureScreen('shopping');
+  await pressControl(page, /^Weekend shop/);
+  await captureScreen('list');
+  await pressControl(page, /^Blueberries 170 g/);
+  await captureScreen('list-item');
+  await pressControl(page, 'Close');
+  await pressControl(page, 'Recalculate');
+  await captureScreen('list-recalculate');
+  await pressControl(page, 'Cancel');
+  await pressControl(page, 'Add an item');
+  await captureScreen('list-add-item');
+  await pressControl(page, 'Close');
+  await pressControl(page, 'Back');
+  await pressControl(page, /^Wedding order/);
+  await captureScreen('list-changed');
+  await pressControl(page, 'Back');
+  await pressControl(page, /^Open house/);
+  await captureScreen('list-finished');
+  await pressControl(page, /^More for/);
+  await captureScreen('list-menu');
+  await pressControl(page, 'Platters on this list');
+  await captureScreen('list-sources');
+  await pressControl(page, 'Remove Winter open house');
+  await captureScreen('list-remove-source');
+  await pressControl(page, 'Remove');
+  await pressControl(page, 'Close');
+  await captureScreen('list-empty');
+  await pressControl(page, /^More for/);
+  await pressControl(page, 'Delete list');
+  await captureScreen('list-delete');
+  await pressControl(page, 'Delete');
+  await pressControl(page, 'New list');
+  await pressControl(page, /^Garden wedding/, 'checkbox');
+  await captureScreen('shopping-choose');
+});
+
+defineScene('extreme list', async (page, captureScreen) => {
+  await openApp(page, { sample: 'extreme' });
+  await openTab(page, 'Shopping');
+  await pressControl(page, /^Annual/);
+  await captureScreen('list-extreme');
+  await scrollDown(page);
+  await captureScreen('list-extreme-end');
+  await pressControl(page, 'Bamboo skewers');
+  await captureScreen('list-text-item');
+});

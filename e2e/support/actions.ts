@@ -1,0 +1,74 @@
+/** Tests start the app's clock on this date, so that seasons do not depend on the day of the run. */
+export const TODAY = '2027-05-14';
+
+export async function openApp(page, devOptions = {}, pathname = '/') {
+  await page.goto(`${pathname}?${new URLSearchParams({ today: TODAY, ...devOptions })}`);
+}
+
+/** A string matches the whole accessible name. */
+export function getControl(page, name, role = 'button') {
+  return page.getByRole(role, { name, exact: true }).first();
+}
+
+export async function pressControl(page, name, role = 'button') {
+  await getControl(page, name, role).click();
+}
+
+export async function openTab(page, name) {
+  await pressControl(page, name, 'tab');
+}
+
+export async function submitSheetField(page, text, buttonName = 'Done') {
+  const sheet = page.getByRole('dialog');
+  await sheet.getByRole('textbox').fill(text);
+  await pressControl(sheet, buttonName);
+}
+
+export async function getCenter(locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+export async function dragThrough(page, [start, ...points]) {
+  await page.mouse.move(start.x, start.y);
+  await page.mouse.down();
+  await page.waitForTimeout(200);
+  for (const { x, y } of points) await page.mouse.move(x, y, { steps: 10 });
+  await page.waitForTimeout(200);
+  await page.mouse.up();
+}
+
+/** Returns a function from a percentage of a full turn to that point on the rim of the Studio's ring. */
+export async function measureRing(page) {
+  const ring = page.getByRole('img', { name: /^Platter with/ });
+  const center = await getCenter(ring);
+  const plateRadius = (await ring.boundingBox()).width / 2 - 12;
+  return (turnPct, radiusFraction = 0.945) => ({
+    x: center.x + radiusFraction * plateRadius * Math.sin((turnPct / 50) * Math.PI),
+    y: center.y - radiusFraction * plateRadius * Math.cos((turnPct / 50) * Math.PI),
+  });
+}
+
+export async function swipeLeft(page, locator) {
+  const { x, y } = await getCenter(locator);
+  await dragThrough(page, [
+    { x: x + 60, y },
+    { x: x - 120, y },
+  ]);
+}
+
+export async function downloadWith(page, buttonName) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download', { timeout: 60_000 }),
+    pressControl(page, buttonName),
+  ]);
+  return download;
+}
+
+export async function pickBackupFile(page, text) {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressControl(page, /^Restore from a backup/),
+  ]);
+  await fileChooser.setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) });
+}
