@@ -14,7 +14,7 @@ const nodeProject = {
   displayName: 'node',
   testEnvironment: 'node',
   testMatch: ['<rootDir>/{src,server,dev}/**/__tests__/*.test.ts'],
-  transform: iosPreset.transform,
+  transform: { ...iosPreset.transform, '\\.mjs$': 'babel-jest' },
 };
 
 function createAppProject(platform) {
