@@ -31,6 +31,7 @@ function createAppProject(platform) {
     transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/setupAppTests.ts'],
+    fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask'] },
   };
 }
 

@@ -1,2 +1,22 @@
+import { format } from 'node:util';
+
 // expo-router's testing library installs Reanimated's stock mock, which crashes react-native-reorderable-list.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+
+// Jest resolves this subpath to the compiled build, which loads a second copy of the library. Metro uses the source.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
+
+const consoleMessages = [];
+
+beforeEach(() => {
+  for (const level of ['error', 'warn']) {
+    jest.spyOn(console, level).mockImplementation((...args) => consoleMessages.push(format(...args)));
+  }
+});
+
+afterEach(() => {
+  const messages = consoleMessages.splice(0);
+  if (messages.length > 0) throw new Error(`Unexpected console.error or console.warn:\n${messages.join('\n')}`);
+});

@@ -1,0 +1,64 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { AppState, DeviceEventEmitter } from 'react-native';
+
+import { getButton, getCheckbox } from './queries';
+import { advanceTime, flushUpdates } from './timers';
+
+const RAPID_PRESS_INTERVAL_MS = 50;
+
+export async function pressElement(element) {
+  fireEvent.press(element);
+  await flushUpdates();
+}
+
+export function pressButton(name) {
+  return pressElement(getButton(name));
+}
+
+export function pressCheckbox(name) {
+  return pressElement(getCheckbox(name));
+}
+
+export function pressRadio(name) {
+  return pressElement(screen.getByRole('radio', { name }));
+}
+
+export function pressTab(name) {
+  return pressElement(screen.getByRole('tab', { name }));
+}
+
+/** Presses each element in turn, faster than the double-tap interval. */
+export async function pressRapidly(elements) {
+  for (const element of elements) {
+    fireEvent.press(element);
+    await advanceTime(RAPID_PRESS_INTERVAL_MS);
+  }
+  await flushUpdates();
+}
+
+export function doubleTapButton(name) {
+  const button = getButton(name);
+  return pressRapidly([button, button]);
+}
+
+export async function enterText(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await flushUpdates();
+}
+
+export async function pressAndroidBack() {
+  act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  await flushUpdates();
+}
+
+export async function openLink(url) {
+  act(() => router.navigate(url));
+  await flushUpdates();
+}
+
+export async function returnToForeground() {
+  const subscriptions = AppState.addEventListener.mock.calls.filter(([eventName]) => eventName === 'change');
+  act(() => subscriptions.forEach(([, listener]) => listener('active')));
+  await flushUpdates();
+}
