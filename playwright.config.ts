@@ -13,6 +13,7 @@ export default defineConfig({
   use: {
     baseURL: `http://localhost:${PREVIEW_PORT}`,
     viewport: PHONE.viewport,
+    hasTouch: true,
     locale: 'en-US',
     actionTimeout: 20_000,
     launchOptions: getLaunchOptions(),

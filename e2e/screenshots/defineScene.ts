@@ -29,6 +29,7 @@ export function defineScene(title, playScene) {
 
 export async function scrollDown(page, distance = 5000) {
   const { width, height } = page.viewportSize();
+  await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
   await page.mouse.move(width / 2, height / 2);
   await page.mouse.wheel(0, distance);
 }

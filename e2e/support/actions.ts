@@ -29,13 +29,27 @@ export async function getCenter(locator) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-export async function dragThrough(page, [start, ...points]) {
-  await page.mouse.move(start.x, start.y);
-  await page.mouse.down();
-  await page.waitForTimeout(200);
-  for (const { x, y } of points) await page.mouse.move(x, y, { steps: 10 });
-  await page.waitForTimeout(200);
-  await page.mouse.up();
+const TOUCH_MOVES_PER_SEGMENT = 12;
+const TOUCH_HOLD_MS = 150;
+
+/** Moves one finger in straight lines through `points`. */
+export async function dragThrough(page, points) {
+  const session = await page.context().newCDPSession(page);
+  const sendTouch = (type, touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
+
+  await sendTouch('touchStart', [points[0]]);
+  await page.waitForTimeout(TOUCH_HOLD_MS);
+  for (let index = 1; index < points.length; index += 1) {
+    const [from, to] = [points[index - 1], points[index]];
+    for (let moveCount = 1; moveCount <= TOUCH_MOVES_PER_SEGMENT; moveCount += 1) {
+      const fraction = moveCount / TOUCH_MOVES_PER_SEGMENT;
+      await sendTouch('touchMove', [
+        { x: from.x + (to.x - from.x) * fraction, y: from.y + (to.y - from.y) * fraction },
+      ]);
+    }
+  }
+  await page.waitForTimeout(TOUCH_HOLD_MS);
+  await sendTouch('touchEnd', []);
 }
 
 /** Returns a function from a percentage of a full turn to that point on the rim of the Studio's ring. */
@@ -50,6 +64,7 @@ export async function measureRing(page) {
 }
 
 export async function swipeLeft(page, locator) {
+  await locator.hover();
   const { x, y } = await getCenter(locator);
   await dragThrough(page, [
     { x: x + 60, y },

@@ -61,10 +61,12 @@ export function PlatterRing({ zones, size, detail = 'thumbnail', hasEmptyBowl, i
           </View>
         );
       })}
-      <View style={[layout.centered, styles.bowl, { borderWidth: size / 70 }, detail === 'full' && styles.bowlShadow]}>
-        {!hasEmptyBowl && (
-          <Image source={MINT_IMAGE} fadeDuration={0} onLoad={getLoadHandler('mint')} style={styles.mint} />
-        )}
+      <View style={styles.bowlShadow}>
+        <View style={[layout.fill, layout.centered, styles.bowl, { borderWidth: size / 70 }]}>
+          {!hasEmptyBowl && (
+            <Image source={MINT_IMAGE} fadeDuration={0} onLoad={getLoadHandler('mint')} style={styles.mint} />
+          )}
+        </View>
       </View>
     </View>
   );
@@ -72,12 +74,12 @@ export function PlatterRing({ zones, size, detail = 'thumbnail', hasEmptyBowl, i
 
 const styles = StyleSheet.create({
   ring: { overflow: 'hidden', pointerEvents: 'none' },
-  bowl: {
-    ...positionSquare({ x: 0, y: 0 }, 2 * RING_INNER_RADIUS + 0.02),
+  bowlShadow: {
+    ...positionSquare({ x: 0, y: 0 }, 2 * RING_INNER_RADIUS + 0.04),
+    padding: '0.6%',
     borderRadius: RADIUS.pill,
-    borderColor: PLATE_COLORS.plate,
-    backgroundColor: PLATE_COLORS.bowl,
+    backgroundColor: '#00000026',
   },
-  bowlShadow: { boxShadow: '0 1px 6px #00000047' },
+  bowl: { borderRadius: RADIUS.pill, borderColor: PLATE_COLORS.plate, backgroundColor: PLATE_COLORS.bowl },
   mint: { width: '82%', height: '82%' },
 });

@@ -11,7 +11,7 @@ import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Touchable } from '../ui/Touchable';
 
-export const TABS = [
+const TABS = [
   { routeName: 'studio', labelKey: 'tabs.studio', icon: 'pie-chart' },
   { routeName: 'fruits', labelKey: 'tabs.fruits', icon: 'nutrition' },
   { routeName: 'index', labelKey: 'tabs.platters', icon: 'albums' },
@@ -71,5 +71,5 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
 const useStyles = createThemedStyles((colors) => ({
   bar: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
-  tab: { flexGrow: 1, minWidth: 58, minHeight: 54, gap: 2 },
+  tab: { flexGrow: 1, minWidth: '18.5%', minHeight: 54, gap: 2 },
 }));

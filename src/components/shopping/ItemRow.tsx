@@ -24,39 +24,31 @@ import { Touchable } from '../ui/Touchable';
 
 const IMAGE_SIZE = 38;
 
-type DetailsProps = { item: FruitItem; units: Units; sources: SourceStatus[] };
-
-function FruitItemDetails({ item, units, sources }: DetailsProps): ReactNode {
+/** The platters that need the fruit, and the item's status tags. */
+function FruitItemNotes({ item, sources }: { item: FruitItem; sources: SourceStatus[] }): ReactNode {
   const { t } = useTranslation();
-  const { formatNumber, formatUnitSize } = useFormatters();
+  const { formatNumber } = useFormatters();
   const itemPlatterIds = new Set(item.sources.map((source) => source.platterId));
   const itemSources = sources.filter((source) => itemPlatterIds.has(source.platterId));
-  const hasRemovedSource = itemSources.some((source) => source.isRemoved);
-  const hasIncrease = item.increaseUnits > 0;
 
   return (
-    <>
-      <AppText variant="caption" color="textSecondary">
-        {formatUnitSize(item, units)}
-      </AppText>
-      <AppText variant="caption" color="textSecondary" numberOfLines={3}>
+    <View style={styles.notes}>
+      <AppText variant="caption" color="textSecondary" numberOfLines={2} style={layout.shrink}>
         {itemSources.map((source) => source.platterName).join(', ') || t('shopping.noSource')}
       </AppText>
-      {(item.isManual || hasRemovedSource || hasIncrease) && (
-        <View style={styles.tags}>
-          {item.isManual && <Tag label={t('shopping.manual')} />}
-          {item.isManual && (
-            <AppText variant="caption" color="textSecondary">
-              {t('shopping.computed', { quantity: formatNumber(item.computedUnits) })}
-            </AppText>
-          )}
-          {hasIncrease && (
-            <Tag tone="warning" label={t('shopping.increase', { quantity: formatNumber(item.increaseUnits) })} />
-          )}
-          {hasRemovedSource && <Tag tone="warning" label={t('shopping.sourceRemoved')} />}
+      {itemSources.some((source) => source.isRemoved) && <Tag tone="warning" label={t('shopping.sourceRemoved')} />}
+      {item.increaseUnits > 0 && (
+        <Tag tone="warning" label={t('shopping.increase', { quantity: formatNumber(item.increaseUnits) })} />
+      )}
+      {item.isManual && (
+        <View style={layout.wrappingRow}>
+          <Tag label={t('shopping.manual')} />
+          <AppText variant="caption" color="textSecondary">
+            {t('shopping.computed', { quantity: formatNumber(item.computedUnits) })}
+          </AppText>
         </View>
       )}
-    </>
+    </View>
   );
 }
 
@@ -72,6 +64,7 @@ type Props = {
 
 export const ItemRow = memo(function ItemRow({ item, units, sources, onToggle, onUpdate, onOpen }: Props): ReactNode {
   const { t } = useTranslation();
+  const { formatUnitSize } = useFormatters();
   const { isNarrow, isSingleColumn } = useLayoutClass();
   const name = formatItemName(item, useFruitsById());
   const isSkipped = item.quantityUnits === 0;
@@ -110,7 +103,11 @@ export const ItemRow = memo(function ItemRow({ item, units, sources, onToggle, o
           >
             {name}
           </AppText>
-          {item.kind === 'fruit' && <FruitItemDetails item={item} units={units} sources={sources} />}
+          {item.kind === 'fruit' && (
+            <AppText variant="caption" color="textSecondary">
+              {formatUnitSize(item, units)}
+            </AppText>
+          )}
         </Touchable>
         <Stepper
           label={t('shopping.quantityOf', { name })}
@@ -124,6 +121,7 @@ export const ItemRow = memo(function ItemRow({ item, units, sources, onToggle, o
             })
           }
         />
+        {item.kind === 'fruit' && <FruitItemNotes item={item} sources={sources} />}
       </View>
     </View>
   );
@@ -145,5 +143,12 @@ const styles = StyleSheet.create({
   summary: { flexGrow: 1, flexBasis: 104, justifyContent: 'center' },
   fullWidth: { flexBasis: '100%' },
   struckThrough: { textDecorationLine: 'line-through' },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs, marginTop: 2 },
+  notes: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: 2,
+  },
 });

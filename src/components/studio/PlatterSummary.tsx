@@ -7,7 +7,7 @@ import { calculateSurplusWeightG } from '@/domain/surplus';
 import { useFruitsById } from '@/hooks/fruits';
 import { useFormatters } from '@/hooks/runtime';
 import { useCanTrim } from '@/hooks/useCanTrim';
-import { describeUnpricedFruit, joinDetails } from '@/i18n/phrases';
+import { describeUnpricedFruit } from '@/i18n/phrases';
 
 import { TrimSheet } from './TrimSheet';
 import { AppText } from '../ui/AppText';
@@ -30,10 +30,10 @@ export function PlatterSummary({ draft }: { draft: PlatterDesign }): ReactNode {
           <ListRow
             icon="pricetag-outline"
             title={t('studio.cost')}
-            details={joinDetails(
+            details={[
               t('studio.perGuest', { amount: formatPrices(dividePrices(cost.totals, draft.guestCount)) }),
               describeUnpricedFruit(cost),
-            )}
+            ]}
             trailing={<AppText variant="heading">{formatPrices(cost.totals)}</AppText>}
           />
         )}

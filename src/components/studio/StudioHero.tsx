@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { MAX_GUEST_COUNT, MIN_GUEST_COUNT, type PlatterDesign } from '@/domain/platter';
 import { calculateServedWeightG } from '@/domain/portions';
 import { useFruitsById } from '@/hooks/fruits';
-import { useDraftActions, useFormatters } from '@/hooks/runtime';
+import { useDraft, useDraftActions, useFormatters } from '@/hooks/runtime';
 import { useLayoutClass } from '@/hooks/useLayoutClass';
 import { joinDetails } from '@/i18n/phrases';
 import { createThemedStyles } from '@/theme/theme';
@@ -18,6 +18,8 @@ import { HeroCard } from '../ui/HeroCard';
 import { layout } from '../ui/layout';
 import { Stepper } from '../ui/Stepper';
 import { Touchable } from '../ui/Touchable';
+
+export const GUEST_ROW_HEIGHT = 64;
 
 function GuestStepper({ guestCount }: { guestCount: number }): ReactNode {
   const { t } = useTranslation();
@@ -57,10 +59,11 @@ function ServedWeight({ draft, showsPerGuest }: { draft: PlatterDesign; showsPer
 
 export function StudioHero({ draft, ringSize }: { draft: PlatterDesign; ringSize: number }): ReactNode {
   const styles = useStyles();
+  const isZonePanelOpen = useDraft((state) => state.isZonePanelOpen);
   return (
     <HeroCard style={styles.hero}>
       <EditableRing zones={draft.zones} size={ringSize} />
-      <View style={[layout.spreadRow, styles.summary]}>
+      <View style={[layout.spreadRow, styles.summary, isZonePanelOpen && styles.underPanel]}>
         <ServedWeight draft={draft} showsPerGuest />
         <GuestStepper guestCount={draft.guestCount} />
       </View>
@@ -81,9 +84,9 @@ export function CompactStudioHero({
   const { isNarrow, isShort } = useLayoutClass();
   return (
     <View style={styles.pinned}>
-      <HeroCard style={[layout.row, styles.compactHero]}>
+      <HeroCard style={[layout.tightRow, styles.compactHero]}>
         <Touchable aria-label={t('studio.showRing')} onPress={onRingPress}>
-          <PlatterRing zones={draft.zones} size={isShort ? 56 : 76} />
+          <PlatterRing zones={draft.zones} size={isShort ? 56 : 68} />
         </Touchable>
         {!isNarrow && <ServedWeight draft={draft} />}
         <GuestStepper guestCount={draft.guestCount} />
@@ -95,6 +98,8 @@ export function CompactStudioHero({
 const useStyles = createThemedStyles((colors) => ({
   hero: { padding: 0, paddingTop: SPACING.xs },
   summary: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  // Keeps the row from showing as a sliver above the zone panel.
+  underPanel: { marginTop: GUEST_ROW_HEIGHT },
   fullWidth: { width: '100%' },
   pinned: {
     position: 'absolute',
@@ -105,5 +110,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: SPACING.xs,
     backgroundColor: colors.background,
   },
-  compactHero: { justifyContent: 'space-between', padding: SPACING.sm, paddingRight: SPACING.lg },
+  compactHero: { justifyContent: 'space-between', padding: SPACING.sm, paddingRight: SPACING.md },
 }));

@@ -12,7 +12,7 @@ import { useFormatters } from '@/hooks/runtime';
 import { useSettings } from '@/hooks/settings';
 import { useDraftMonth } from '@/hooks/today';
 import { useSetZoneFruit } from '@/hooks/zoneEdits';
-import { describeAvailability, formatInlineName, formatMonth, joinDetails } from '@/i18n/phrases';
+import { describeAvailability, formatInlineName, formatMonth } from '@/i18n/phrases';
 
 import { FruitTile } from '../fruits/FruitImage';
 import { AppText } from '../ui/AppText';
@@ -80,11 +80,11 @@ export function SwapSheet({ draft, zoneId, fruitId, onClose }: Props): ReactNode
               key={newFruit.id}
               leading={<FruitTile fruitId={newFruit.id} size={46} />}
               title={newFruit.name}
-              details={joinDetails(
+              details={[
                 t(`swap.reasons.${reason}`, { name }),
                 newFruit.role === 'garnish' && t('swap.garnish'),
                 ringFruitIds.includes(newFruit.id) && t('swap.alreadyOnRing'),
-              )}
+              ]}
               trailing={
                 <AppText variant="caption" color="textSecondary">
                   {formatQuantityAfterSwap(newFruit)}

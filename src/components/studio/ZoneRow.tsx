@@ -102,7 +102,7 @@ export const ZoneRow = memo(function ZoneRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingRight: 14 },
-  handle: { width: TOUCH_TARGET },
+  handle: { width: TOUCH_TARGET, touchAction: 'none' },
   content: {
     flex: 1,
     flexDirection: 'row',

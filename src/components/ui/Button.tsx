@@ -62,7 +62,7 @@ const useStyles = createThemedStyles((colors) => ({
   regular: { minHeight: 48, borderRadius: RADIUS.control, paddingHorizontal: SPACING.lg },
   compact: { borderRadius: RADIUS.card, paddingHorizontal: 14 },
   inRow: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: SPACING.md },
-  primary: { backgroundColor: colors.action },
+  primary: { minWidth: 84, backgroundColor: colors.action },
   secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border },
   danger: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border },
   plain: { paddingHorizontal: SPACING.sm },

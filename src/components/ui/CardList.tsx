@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 
-import { layout } from './layout';
+import { useScreenContentStyle } from './screenContent';
 
 /** Cards that fill the first screen of a phone. */
 const INITIAL_CARD_COUNT = 5;
@@ -21,7 +21,7 @@ export function CardList<Element>({ isEdgeToEdge, ...listProps }: Props<Element>
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={[layout.screenContent, layout.stack, isEdgeToEdge && styles.edgeToEdge]}
+      contentContainerStyle={[useScreenContentStyle(), isEdgeToEdge && styles.edgeToEdge]}
       {...listProps}
     />
   );

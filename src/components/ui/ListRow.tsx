@@ -12,8 +12,8 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 type Props = Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-busy' | 'disabled'> & {
   title: string;
-  /** One or more lines under the title. */
-  details?: string | string[];
+  /** One or more lines under the title. Absent lines are skipped. */
+  details?: string | (string | false | null)[];
   icon?: IconName;
   leading?: ReactNode;
   /** A value or a control. It moves under the text when the row is too narrow for both. */
@@ -51,11 +51,14 @@ export function ListRow({
           <AppText variant="bodyStrong" color={isDestructive ? 'danger' : 'text'}>
             {title}
           </AppText>
-          {[details].flat().map((line) => (
-            <AppText key={line} variant="caption" color="textSecondary">
-              {line}
-            </AppText>
-          ))}
+          {[details].flat().map(
+            (line) =>
+              line && (
+                <AppText key={line} variant="caption" color="textSecondary">
+                  {line}
+                </AppText>
+              ),
+          )}
         </View>
         {trailing}
       </View>

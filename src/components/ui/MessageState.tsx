@@ -7,6 +7,7 @@ import { RADIUS, SPACING } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { layout } from './layout';
+import { useScreenContentStyle } from './screenContent';
 
 type Props = {
   icon?: IconName;
@@ -21,7 +22,7 @@ type Props = {
 export function MessageState({ icon, illustration, title, message, children }: Props): ReactNode {
   const styles = useStyles();
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[layout.screenContent, styles.content]}>
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[useScreenContentStyle(), styles.content]}>
       <View style={styles.explanation}>
         {illustration}
         {icon && (
@@ -42,7 +43,7 @@ export function MessageState({ icon, illustration, title, message, children }: P
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  content: { justifyContent: 'center', gap: SPACING.md },
+  content: { justifyContent: 'center' },
   explanation: { alignItems: 'center', gap: 6, marginBottom: SPACING.sm },
   iconCircle: { width: 96, height: 96, borderRadius: RADIUS.pill, backgroundColor: colors.tagFill },
   title: { marginTop: SPACING.md },

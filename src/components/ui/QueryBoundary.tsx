@@ -10,6 +10,7 @@ import { Button } from './Button';
 import { Card } from './Card';
 import { layout } from './layout';
 import { MessageState } from './MessageState';
+import { useScreenContentStyle } from './screenContent';
 
 const SKELETON_OPACITIES = [1, 0.65, 0.3];
 
@@ -17,7 +18,7 @@ function LoadingState(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={[layout.screenContent, layout.stack]}>
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={useScreenContentStyle()}>
       {SKELETON_OPACITIES.map((opacity) => (
         <Card key={opacity} style={[layout.stack, { opacity }]}>
           <View style={[styles.line, styles.longLine]} />

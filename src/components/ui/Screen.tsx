@@ -8,6 +8,7 @@ import { createThemedStyles } from '@/theme/theme';
 import { SPACING } from '@/theme/tokens';
 
 import { layout } from './layout';
+import { ContentInsetContext, useScreenContentStyle } from './screenContent';
 import { Snackbar } from './Snackbar';
 
 type Props = {
@@ -25,13 +26,15 @@ export function Screen({ children, footer, isInTabs }: Props): ReactNode {
   const isFocused = useIsFocused();
   const hasOverlay = useHasOverlay();
   const isTopmost = isFocused && !hasOverlay;
+  const bottomInset = isInTabs ? 0 : insets.bottom;
+  const contentInset = footer ? 0 : bottomInset;
 
   return (
     <KeyboardAvoidingView behavior="padding" enabled={isTopmost} style={styles.screen}>
-      <View style={[layout.fill, { paddingTop: insets.top, paddingBottom: isInTabs ? 0 : insets.bottom }]}>
+      <View style={[layout.fill, { paddingTop: insets.top, paddingBottom: bottomInset - contentInset }]}>
         <View style={layout.fill}>
-          {children}
-          {isTopmost && <Snackbar position={{ bottom: SPACING.sm }} />}
+          <ContentInsetContext value={contentInset}>{children}</ContentInsetContext>
+          {isTopmost && <Snackbar position={{ bottom: SPACING.sm + contentInset }} />}
         </View>
         {footer}
       </View>
@@ -45,7 +48,7 @@ export function ScreenScrollView({ children }: Pick<Props, 'children'>): ReactNo
     <ScrollView
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={[layout.screenContent, layout.stack]}
+      contentContainerStyle={useScreenContentStyle()}
     >
       {children}
     </ScrollView>

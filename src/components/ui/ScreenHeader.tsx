@@ -45,12 +45,10 @@ type ButtonProps = { label: string; icon: IconName; variant: 'plain' | 'secondar
 
 /** A text button that becomes its icon when enlarged text would not fit the header. */
 export function HeaderButton({ icon, variant, ...buttonProps }: ButtonProps): ReactNode {
-  const { isSingleColumn } = useLayoutClass();
-  return isSingleColumn ? (
-    <IconButton icon={icon} {...buttonProps} />
-  ) : (
-    <Button isCompact={variant === 'secondary'} variant={variant} {...buttonProps} />
-  );
+  const { isNarrow, isSingleColumn } = useLayoutClass();
+  if (isSingleColumn) return <IconButton icon={icon} {...buttonProps} />;
+  if (variant === 'plain') return <Button variant="plain" {...buttonProps} />;
+  return <Button isCompact variant="secondary" icon={isNarrow ? undefined : icon} {...buttonProps} />;
 }
 
 const styles = StyleSheet.create({

@@ -30,5 +30,4 @@ export const layout = StyleSheet.create({
   stack: { gap: SPACING.md },
   tightStack: { gap: SPACING.xs },
   screenGutter: { paddingHorizontal: SPACING.lg },
-  screenContent: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.xl },
 });

@@ -74,8 +74,8 @@ export const event = {
 export const swap = {
   action: 'Swap',
   all: 'Swap all',
-  alreadyOnRing: 'already on the ring',
-  garnish: 'garnish',
+  alreadyOnRing: 'Already on the ring',
+  garnish: 'A garnish',
   keep: 'Keep it',
   none: 'No in-season swap; keep or pick manually',
   notice: '{{zoneCount}} zones are out of season in {{month}} in {{region}}',
