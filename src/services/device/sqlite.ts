@@ -1,11 +1,25 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import type { SqlExecutor } from '../types';
 
 const DATABASE_NAME = 'rondelle.db';
 
+let databasePromise: Promise<SQLiteDatabase> | null = null;
+
+/**
+ * Opens the file once, although the launch repeats on Retry and when Android recreates the activity. On Android all
+ * handles of a file share one native connection, which is released when any of them is garbage collected.
+ */
+function getDatabase(): Promise<SQLiteDatabase> {
+  databasePromise ??= openDatabaseAsync(DATABASE_NAME).catch((error: unknown) => {
+    databasePromise = null;
+    throw error;
+  });
+  return databasePromise;
+}
+
 export async function openDeviceDatabase(): Promise<SqlExecutor> {
-  const database = await openDatabaseAsync(DATABASE_NAME);
+  const database = await getDatabase();
 
   return async (sql, params) => {
     const statement = await database.prepareAsync(sql);
