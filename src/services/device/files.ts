@@ -1,14 +1,15 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { PickedFile, SharedFile } from '../types';
 
 const SHARED_FILES_DIRECTORY = 'shared';
-/** Where expo-document-picker copies a picked file. */
+/** Where expo-document-picker copies a picked file on iOS. */
 const PICKED_FILES_DIRECTORY = 'DocumentPicker';
 
-/** Android reads `mimeType`, and iOS reads `UTI`. */
+/** `mimeType` is the option for Android, and `UTI` for iOS, whose share sheet also needs the file name's extension. */
 const FILE_TYPES = {
   png: { mimeType: 'image/png', UTI: 'public.png' },
   json: { mimeType: 'application/json', UTI: 'public.json' },
@@ -23,8 +24,12 @@ export async function shareDeviceFile({ fileName, format, content, encoding }: S
 }
 
 export async function pickDeviceFile(): Promise<PickedFile | null> {
-  // Any type: mail and storage apps often label a JSON file as text or as binary data.
-  const result = await getDocumentAsync({ type: '*/*' });
+  const result = await getDocumentAsync({
+    // Any type: mail and storage apps often label a JSON file as text or as binary data.
+    type: '*/*',
+    // Android would copy a file of any size on the main thread, and its content URI is readable without a copy.
+    copyToCacheDirectory: Platform.OS === 'ios',
+  });
   if (result.canceled) return null;
 
   const file = new File(result.assets[0].uri);
