@@ -27,7 +27,7 @@ export type DeviceLocale = {
 
 export type SharedFile = { fileName: string; format: 'png' | 'json'; content: string; encoding: 'base64' | 'utf8' };
 
-/** Each function resolves when the user shares or cancels, and rejects when sharing fails. */
+/** Each function opens the system share sheet. It rejects when sharing fails, and not when the user cancels. */
 export type Sharing = {
   shareText: (text: string) => Promise<void>;
   shareFile: (file: SharedFile) => Promise<void>;
@@ -49,7 +49,7 @@ export type Services = {
   sharing: Sharing;
   /** Resolves with the view as a base64 PNG, at the screen's pixel density. */
   captureView: (viewRef: RefObject<View | null>) => Promise<string>;
-  /** Opens the system print dialog. Resolves when the user prints or cancels. */
+  /** Opens the system print dialog. Resolves when it opens on Android, and on print or cancel on iOS. */
   printHtml: (html: string) => Promise<void>;
   /** Resolves with null when the user cancels. */
   pickFile: () => Promise<PickedFile | null>;
