@@ -10,5 +10,6 @@ module.exports = {
   experiments: expo.experiments,
   platforms: [...expo.platforms, 'web'],
   plugins: [['expo-router', { sitemap: false }]],
+  extra: { supportsRTL: false },
   web: { output: 'single', favicon: require.resolve('../assets/app/icon.png') },
 };

@@ -31,6 +31,7 @@ function pickBrowserFile(): Promise<PickedFile | null> {
 export const browserServices: Partial<Services> = {
   sharing: { shareFile: downloadSharedFile, shareText: async (text) => downloadFile('Rondelle list.txt', text) },
   printHtml: async (html) => downloadFile('Rondelle print.html', html),
+  isOnline: async () => navigator.onLine,
   pickFile: pickBrowserFile,
   deleteTemporaryFiles: () => undefined,
 };

@@ -6,7 +6,8 @@ import type { Settings } from '@/domain/settings';
 
 import { QUERY_KEYS } from './queryKeys';
 import { useRuntime } from './runtime';
-import { useOptimisticAction, type Action } from './useAction';
+import type { Action } from './useAction';
+import { useOptimisticAction } from './useOptimisticAction';
 
 type GetSettingsChanges = (settings: Settings) => Partial<Settings>;
 

@@ -19,7 +19,8 @@ import { useFruitsById } from './fruits';
 import { QUERY_KEYS } from './queryKeys';
 import { createPagedQuery, usePagedQuery, type PagedQueryResult, type QueryResult } from './queryResults';
 import { useRuntime } from './runtime';
-import { useAction, useOptimisticAction, type Action } from './useAction';
+import { useAction, type Action } from './useAction';
+import { useOptimisticAction } from './useOptimisticAction';
 
 const OVERVIEW_QUERY_KEY = [...QUERY_KEYS.shoppingLists, 'overview'];
 

@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient, type QueryKey } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { useRef } from 'react';
 
@@ -20,64 +20,34 @@ type ActionOptions<Input, Result> = {
   ignoresRepeats?: boolean;
 };
 
+function runWithRetry(attempt: () => Promise<void>, failureText: string): void {
+  attempt().catch(() => showFailure(failureText, () => runWithRetry(attempt, failureText)));
+}
+
 /** An asynchronous user action. A failure is reported in the snackbar, with Retry. */
 export function useAction<Input = void, Result = void>({
   run,
   failureText,
   ignoresRepeats,
 }: ActionOptions<Input, Result>): Action<Input, Result> {
-  const lastCall = useRef({ isRunning: false, startedAtMs: -Infinity });
-  const { mutateAsync } = useMutation({ mutationFn: (input: Input) => run(input) });
-
-  function startAction(input: Input, onSuccess?: (result: Result) => void): void {
-    const { isRunning, startedAtMs } = lastCall.current;
-    if (ignoresRepeats && (isRunning || performance.now() - startedAtMs < DOUBLE_TAP_INTERVAL_MS)) return;
-
-    lastCall.current = { isRunning: true, startedAtMs: performance.now() };
-    mutateAsync(input).then(
-      (result) => {
-        lastCall.current.isRunning = false;
-        onSuccess?.(result);
-      },
-      () => {
-        lastCall.current = { isRunning: false, startedAtMs: -Infinity };
-        showFailure(failureText ?? t('errors.writeFailed'), () => startAction(input, onSuccess));
-      },
-    );
-  }
-
-  return startAction;
-}
-
-type OptimisticOptions<Input, Data> = {
-  queryKey: QueryKey;
-  updateCache: (data: Data, input: Input) => Data;
-  write: (input: Input) => Promise<void>;
-};
-
-/** Shows a change before its write finishes, and rolls it back if the write fails. */
-export function useOptimisticAction<Input, Data>({
-  queryKey,
-  updateCache,
-  write,
-}: OptimisticOptions<Input, Data>): Action<Input> {
-  const queryClient = useQueryClient();
-
-  return useAction({
-    async run(input: Input) {
-      // A read that started before this write would overwrite the optimistic data, so it is repeated afterwards.
-      const wasFetching = queryClient.isFetching({ queryKey }) > 0;
-      if (wasFetching) await queryClient.cancelQueries({ queryKey });
-
-      const previousData = queryClient.getQueryData<Data>(queryKey);
-      if (previousData) queryClient.setQueryData(queryKey, updateCache(previousData, input));
-
-      await write(input).catch((error: unknown) => {
-        queryClient.setQueryData(queryKey, previousData);
-        queryClient.invalidateQueries({ queryKey });
-        throw error;
-      });
-      if (wasFetching) await queryClient.invalidateQueries({ queryKey });
+  const repeatWindowEndMs = useRef(-Infinity);
+  const { mutateAsync } = useMutation({
+    mutationFn: (input: Input) => run(input),
+    onError() {
+      repeatWindowEndMs.current = -Infinity;
     },
   });
+
+  async function attemptAction(input: Input, onSuccess?: (result: Result) => void): Promise<void> {
+    const startMs = performance.now();
+    if (ignoresRepeats && startMs < repeatWindowEndMs.current) return;
+
+    repeatWindowEndMs.current = Infinity;
+    const result = await mutateAsync(input);
+    repeatWindowEndMs.current = startMs + DOUBLE_TAP_INTERVAL_MS;
+    onSuccess?.(result);
+  }
+
+  return (input, onSuccess) =>
+    runWithRetry(() => attemptAction(input, onSuccess), failureText ?? t('errors.writeFailed'));
 }

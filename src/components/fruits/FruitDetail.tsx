@@ -82,7 +82,11 @@ export function FruitDetail({ fruit, session }: Props): ReactNode {
       }
     >
       <ScreenScrollView>
-        <FruitTile fruitId={fruit.id} size={isShort ? 160 : 210} style={styles.tile} />
+        <FruitTile fruitId={fruit.id} size={isShort ? 160 : 210} style={styles.tile}>
+          <View style={styles.backButton}>
+            <IconButton icon="chevron-back" label={t('common.back')} onPress={navigateBack} />
+          </View>
+        </FruitTile>
         <View style={layout.spreadRow}>
           <AppText role="heading" variant="display" maxFontSizeMultiplier={MAX_TITLE_SCALE}>
             {fruit.name}
@@ -105,9 +109,6 @@ export function FruitDetail({ fruit, session }: Props): ReactNode {
           <ShopUnitRow fruit={fruit} units={units} />
         </RowCard>
       </ScreenScrollView>
-      <View style={styles.backButton}>
-        <IconButton icon="chevron-back" label={t('common.back')} onPress={navigateBack} />
-      </View>
     </Screen>
   );
 }
@@ -115,5 +116,5 @@ export function FruitDetail({ fruit, session }: Props): ReactNode {
 const styles = StyleSheet.create({
   tile: { width: '100%', borderRadius: RADIUS.card },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
-  backButton: { position: 'absolute', top: SPACING.md, left: SPACING.xl },
+  backButton: { position: 'absolute', top: SPACING.sm, left: SPACING.sm },
 });

@@ -14,14 +14,14 @@ import { Notice } from '../ui/Notice';
 export function RecoveredDraftNotice(): ReactNode {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
-  const name = useDraft((state) => (isFocused && hasUnsavedChanges(state) ? state.draft?.name : undefined));
-  if (name === undefined) return null;
+  const isVisible = useDraft((state) => isFocused && hasUnsavedChanges(state));
+  if (!isVisible) return null;
 
   return (
     <View style={styles.container}>
       <Notice
         icon="create-outline"
-        text={t('studio.guard.message', { name })}
+        text={t('platters.recoveredDraft')}
         action={{ label: t('platters.continueDraft'), onPress: () => navigateToTab('/studio') }}
       />
     </View>

@@ -101,8 +101,8 @@ export function PrepPlanView({ design }: { design: PlatterDesign }): ReactNode {
             <AppText variant="small" color="onHero">
               {content.traysDetails}
             </AppText>
-            <AppText variant="caption" color="onHeroSecondary">
-              {joinDetails(design.name, describeEvent(design))}
+            <AppText variant="caption" color="onHeroSecondary" numberOfLines={2}>
+              {joinDetails(describeEvent(design), design.name)}
             </AppText>
           </View>
         </HeroCard>

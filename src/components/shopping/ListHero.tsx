@@ -68,7 +68,13 @@ export function ListHero({ list }: { list: ShoppingList }): ReactNode {
   return (
     <HeroCard style={layout.row}>
       <View style={[layout.fill, styles.text]}>
-        <AppText role="heading" variant="title" color="onHero" maxFontSizeMultiplier={MAX_TITLE_SCALE}>
+        <AppText
+          role="heading"
+          variant="title"
+          color="onHero"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
+        >
           {list.name}
         </AppText>
         <AppText variant="small" color="onHeroSecondary">

@@ -25,7 +25,7 @@ export function ListMenu({ list, sources }: Props): ReactNode {
   const context = useDocumentContext();
   const updateList = useUpdateShoppingList(list.id);
   const deleteList = useDeleteShoppingList();
-  const shareText = useAction({ run: sharing.shareText, failureText: t('shopping.shareFailed') });
+  const shareText = useAction({ run: sharing.shareText, failureText: t('shopping.shareFailed'), ignoresRepeats: true });
   const printDocument = useAction({ run: printHtml, failureText: t('print.failed'), ignoresRepeats: true });
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [openOverlay, setOpenOverlay] = useState<'sources' | 'rename' | 'delete' | null>(null);

@@ -11,6 +11,7 @@ import { useOpenFruitPicker } from '@/hooks/navigation';
 import { useFormatters } from '@/hooks/runtime';
 import { useSettings } from '@/hooks/settings';
 import { useDraftMonth } from '@/hooks/today';
+import { useLayoutClass } from '@/hooks/useLayoutClass';
 import { useSetZoneFruit } from '@/hooks/zoneEdits';
 import { describeAvailability, formatInlineName, formatMonth } from '@/i18n/phrases';
 
@@ -27,6 +28,7 @@ type Props = { draft: PlatterDesign; zoneId: string; fruitId: string; onClose: (
 export function SwapSheet({ draft, zoneId, fruitId, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatUnitCount } = useFormatters();
+  const { isNarrow } = useLayoutClass();
   const { region } = useSettings();
   const fruitsById = useFruitsById();
   const month = useDraftMonth();
@@ -90,7 +92,7 @@ export function SwapSheet({ draft, zoneId, fruitId, onClose }: Props): ReactNode
                   {formatQuantityAfterSwap(newFruit)}
                 </AppText>
               }
-              trailingIcon="swap-horizontal"
+              trailingIcon={isNarrow ? undefined : 'swap-horizontal'}
               onPress={() => swapFruit(newFruit.id)}
             />
           ))}

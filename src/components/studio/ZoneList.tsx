@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View, type FlatList } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type FlatList } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
 import {
   useAnimatedReaction,
   useAnimatedScrollHandler,
@@ -24,6 +25,7 @@ import { ZoneListFooter } from './ZoneListFooter';
 import { ZoneRow } from './ZoneRow';
 import { RING_MARGIN } from '../ring/EditableRing';
 import { layout } from '../ui/layout';
+import { useScreenContentStyle } from '../ui/screenContent';
 import { SectionHeading } from '../ui/Section';
 
 const MIN_RING_SIZE = 150;
@@ -52,6 +54,12 @@ export function ZoneList({ draft, onSwap }: Props): ReactNode {
   const { zones, units } = draft;
   const quantities = calculatePurchaseQuantities([draft], useFruitsById());
   const ringSize = calculateRingSize(width, viewportHeight, isZonePanelOpen);
+
+  const isListTouched = useSharedValue(false);
+  const reorderGesture = Gesture.Pan()
+    .onTouchesDown(() => isListTouched.set(true))
+    .onTouchesUp(() => isListTouched.set(false))
+    .onTouchesCancelled(() => isListTouched.set(false));
 
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => scrollOffset.set(contentOffset.y));
@@ -83,6 +91,7 @@ export function ZoneList({ draft, onSwap }: Props): ReactNode {
               units={units}
               purchaseWeightG={quantity?.purchaseWeightG}
               purchaseUnits={quantity?.purchaseUnits}
+              isListTouched={isListTouched}
               onSwap={onSwap}
             />
           );
@@ -99,8 +108,9 @@ export function ZoneList({ draft, onSwap }: Props): ReactNode {
         }
         ListFooterComponent={<ZoneListFooter draft={draft} />}
         onReorder={({ from, to }) => editZones((currentZones) => moveZone(currentZones, from, to))}
+        panGesture={reorderGesture}
         onScroll={handleScroll}
-        contentContainerStyle={layout.screenContent}
+        contentContainerStyle={[useScreenContentStyle(), styles.joinedRows]}
       />
       {isRingScrolledAway && (
         <CompactStudioHero
@@ -111,3 +121,7 @@ export function ZoneList({ draft, onSwap }: Props): ReactNode {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  joinedRows: { gap: 0 },
+});

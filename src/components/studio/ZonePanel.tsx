@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,6 +14,7 @@ import { useDraftMonth } from '@/hooks/today';
 import { useLayoutClass } from '@/hooks/useLayoutClass';
 import { useChangeZoneShare } from '@/hooks/zoneEdits';
 import { formatZoneName } from '@/i18n/phrases';
+import { dismissSnackbar } from '@/stores/snackbar';
 import { SPACING } from '@/theme/tokens';
 
 import { FruitTile } from '../fruits/FruitImage';
@@ -82,11 +83,14 @@ type Props = { draft: PlatterDesign; zone: Zone; onSwap: (zoneId: string) => voi
 /** Edits one zone. It is not modal: the ring above it stays live. */
 export function ZonePanel({ draft, zone, onSwap }: Props): ReactNode {
   const { t } = useTranslation();
-  const { isSingleColumn } = useLayoutClass();
+  const { isNarrow, isSingleColumn } = useLayoutClass();
   const { editZones, closeZonePanel } = useDraftActions();
   const changeShare = useChangeZoneShare(zone.id);
   const isOutOfSeason = isZoneOutOfSeason(zone, useFruitsById(), useDraftMonth());
   const totalPct = sumNumbers(getShares(draft.zones));
+
+  // A snackbar would cover the ring.
+  useEffect(dismissSnackbar, []);
 
   const header = <ZoneFruit zone={zone} />;
   const footer = (
@@ -94,7 +98,7 @@ export function ZonePanel({ draft, zone, onSwap }: Props): ReactNode {
       <Button
         isInRow
         variant="danger"
-        label={t('studio.removeZone')}
+        label={t(isNarrow ? 'common.remove' : 'studio.removeZone')}
         disabled={draft.zones.length === 1}
         onPress={() => editZones((zones) => removeZone(zones, zone.id))}
       />

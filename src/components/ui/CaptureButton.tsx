@@ -16,7 +16,7 @@ type Props = Pick<ComponentProps<typeof ViewCapture>, 'children'> & {
 /** A button that captures its children as a picture and passes it to `sendImage`. */
 export function CaptureButton({ icon, label, failureText, sendImage, children }: Props): ReactNode {
   const [isCapturing, setIsCapturing] = useState(false);
-  const startSending = useAction({ run: sendImage, failureText });
+  const startSending = useAction({ run: sendImage, failureText, ignoresRepeats: true });
   const startCapture = (): void => setIsCapturing(true);
 
   function handleCapture(base64Png: string): void {

@@ -23,7 +23,7 @@ type Props = {
 export function Dialog({ title, message, children, onDismiss }: Props): ReactNode {
   const styles = useStyles();
   return (
-    <Overlay onDismiss={onDismiss}>
+    <Overlay title={title} onDismiss={onDismiss}>
       <Animated.View
         role="alertdialog"
         aria-label={title}

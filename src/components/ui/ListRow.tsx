@@ -41,7 +41,7 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      {icon && (
+      {icon && !isSingleColumn && (
         <View style={[layout.centered, styles.iconCircle]}>
           <Icon name={icon} color={isDestructive ? 'danger' : 'brand'} />
         </View>
@@ -76,7 +76,7 @@ export function ListRow({
 
 const useStyles = createThemedStyles((colors) => ({
   row: { minHeight: 60, paddingHorizontal: 14, paddingVertical: SPACING.sm + 1 },
-  text: { flexGrow: 1, flexBasis: 84 },
+  text: { flexGrow: 1, flexBasis: 106 },
   fullWidthText: { width: '100%' },
   iconCircle: { width: 40, height: 40, borderRadius: RADIUS.pill, backgroundColor: colors.tagFill },
 }));

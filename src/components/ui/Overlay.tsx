@@ -1,5 +1,5 @@
-import { useId, useLayoutEffect, type ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, useId, useLayoutEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -41,12 +41,14 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
 }
 
 type Props = {
+  /** Announced when the overlay opens. */
+  title: string;
   children: ReactNode;
   /** Called for a tap outside, Android Back and the screen reader's escape gesture. */
   onDismiss?: () => void;
 };
 
-export function Overlay({ children, onDismiss }: Props): ReactNode {
+export function Overlay({ title, children, onDismiss }: Props): ReactNode {
   const overlayId = useId();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -57,6 +59,10 @@ export function Overlay({ children, onDismiss }: Props): ReactNode {
     dismissSnackbar();
     return () => removeOverlay(overlayId);
   }, [overlayId]);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
 
   useLayoutEffect(() => {
     setOverlay(

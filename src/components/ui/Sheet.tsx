@@ -42,7 +42,7 @@ export function Sheet({ title, subtitle, leading, children, footer, onClose }: S
   );
 
   return (
-    <Overlay onDismiss={onClose}>
+    <Overlay title={title} onDismiss={onClose}>
       <Animated.View
         entering={SlideInDown.duration(MOTION_DURATION_MS)}
         exiting={SlideOutDown.duration(MOTION_DURATION_MS)}

@@ -7,6 +7,7 @@ import { SPACING } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon } from './Icon';
+import { layout } from './layout';
 
 type Props = {
   stats: { value: string; label: string }[];
@@ -15,16 +16,14 @@ type Props = {
 };
 
 export function Stats({ stats, isSequence }: Props): ReactNode {
-  const { isSingleColumn } = useLayoutClass();
+  const { isNarrow, isSingleColumn } = useLayoutClass();
   return (
     <Card style={[styles.card, !isSingleColumn && styles.row]}>
       {stats.map(({ value, label }, index) => (
         <Fragment key={label}>
-          {isSequence && index > 0 && (
-            <Icon name={isSingleColumn ? 'chevron-down' : 'chevron-forward'} size={16} color="textSecondary" />
-          )}
-          <View accessible style={styles.stat}>
-            <AppText variant="heading" isCentered>
+          {isSequence && !isNarrow && index > 0 && <Icon name="chevron-forward" size={16} color="textSecondary" />}
+          <View accessible style={[styles.stat, index < stats.length - 1 && layout.shrink]}>
+            <AppText variant={isNarrow ? 'smallStrong' : 'heading'} isCentered>
               {value}
             </AppText>
             <AppText variant="caption" color="textSecondary" isCentered>
@@ -40,5 +39,5 @@ export function Stats({ stats, isSequence }: Props): ReactNode {
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: 2, paddingHorizontal: SPACING.sm, paddingVertical: SPACING.md },
   row: { flexDirection: 'row' },
-  stat: { flexGrow: 1, flexShrink: 1 },
+  stat: { flexGrow: 1 },
 });

@@ -19,6 +19,7 @@ export const platters = {
   new: 'New platter',
   noMatch: 'No platters match',
   openCopy: 'Open copy',
+  recoveredDraft: 'A platter has unsaved changes.',
   search: 'Search by name',
   select: 'Select',
   selectedCount: '{{selectedCount}} selected',
