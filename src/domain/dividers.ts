@@ -1,5 +1,5 @@
 import { clampNumber } from './numbers';
-import { MIN_SHARE_PCT } from './platter';
+import { MIN_SHARE_PCT, TOTAL_SHARE_PCT } from './platter';
 import { calculateUnallocatedPct } from './shares';
 
 export type ZoneEdge = 'start' | 'end';
@@ -24,11 +24,17 @@ export function findDivider(shares: number[], zoneIndex: number, edge: ZoneEdge)
   return { beforeIndex: zoneIndex, afterIndex: zoneIndex < lastIndex ? zoneIndex + 1 : wrappedIndex };
 }
 
-export function calculateDividerRange(shares: number[], { beforeIndex, afterIndex }: Divider): DividerRange {
-  const getAvailablePct = (zoneIndex: number | null): number =>
-    zoneIndex === null ? calculateUnallocatedPct(shares) : shares[zoneIndex] - MIN_SHARE_PCT;
+function calculateMaxTransferPct(shares: number[], fromIndex: number | null, toIndex: number | null): number {
+  const availablePct = fromIndex === null ? calculateUnallocatedPct(shares) : shares[fromIndex] - MIN_SHARE_PCT;
+  // When the shares total more than 100, a neighbor can give more than one zone may hold.
+  return toIndex === null ? availablePct : Math.min(availablePct, TOTAL_SHARE_PCT - shares[toIndex]);
+}
 
-  return { minDeltaPct: -getAvailablePct(beforeIndex), maxDeltaPct: getAvailablePct(afterIndex) };
+export function calculateDividerRange(shares: number[], { beforeIndex, afterIndex }: Divider): DividerRange {
+  return {
+    minDeltaPct: -calculateMaxTransferPct(shares, beforeIndex, afterIndex),
+    maxDeltaPct: calculateMaxTransferPct(shares, afterIndex, beforeIndex),
+  };
 }
 
 export function moveDivider(shares: number[], divider: Divider, deltaPct: number): number[] {

@@ -1,5 +1,5 @@
 import { sumNumbers } from './numbers';
-import { MIN_SHARE_PCT, TOTAL_SHARE_PCT } from './platter';
+import { MAX_ZONE_COUNT, MIN_SHARE_PCT, TOTAL_SHARE_PCT } from './platter';
 
 /** Negative when the shares total more than 100. */
 export function calculateUnallocatedPct(shares: number[]): number {
@@ -8,8 +8,12 @@ export function calculateUnallocatedPct(shares: number[]): number {
 
 /** Adds or subtracts one point at a time, earlier zones first, until the total is 100. */
 export function balanceShares(shares: number[]): number[] {
-  const balancedShares = [...shares];
-  let unallocatedPct = calculateUnallocatedPct(shares);
+  if (shares.length === 0 || shares.length > MAX_ZONE_COUNT) {
+    throw new Error(`shares.length must be from 1 to ${MAX_ZONE_COUNT}: ${shares.length}`);
+  }
+
+  const balancedShares = shares.map((sharePct) => Math.max(sharePct, MIN_SHARE_PCT));
+  let unallocatedPct = calculateUnallocatedPct(balancedShares);
   const stepPct = Math.sign(unallocatedPct);
 
   for (let index = 0; unallocatedPct !== 0; index = (index + 1) % shares.length) {
