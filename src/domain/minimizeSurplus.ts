@@ -5,7 +5,7 @@ import { MIN_SHARE_PCT, type Zone } from './platter';
 import { calculateEdibleWeightMg, calculateServedWeightG, MG_PER_G, type PortionPlatter } from './portions';
 import { findBestAllocations, listShares, type Allocation, type ShareOption } from './shareSearch';
 import { calculateFruitSurplusMg, calculateSurplusWeightG } from './surplus';
-import { applyShares, getFruitIds, getShares } from './zones';
+import { applyShares, getFruitIds, getShares, sumShares } from './zones';
 
 const MAX_SHRINK_PCT = 8;
 const NARROW_SEARCH_GROWTH_PCT = 8;
@@ -19,14 +19,10 @@ const MIN_REDUCTION_PCT = 10;
 
 type TrimPlatter = Omit<PortionPlatter, 'zones'> & { zones: Zone[] };
 
-export type TrimProposal = { zones: Zone[]; droppedFruitIds: string[]; surplusWeightG: number };
+type TrimProposal = { zones: Zone[]; droppedFruitIds: string[]; surplusWeightG: number };
 
 /** All zones of one fruit. */
 type ZoneGroup = { fruit: Fruit; zones: Zone[] };
-
-function sumShares(zones: Zone[]): number {
-  return sumNumbers(getShares(zones));
-}
 
 /** Rounds away the floating-point error of a weight that is a whole number of milligrams. */
 function convertToMg(weightG: number): number {

@@ -6,6 +6,7 @@ export const MG_PER_G = 1000;
 
 export type PortionPlatter = { guestCount: number; portionPct: number; zones: ZoneShare[] };
 export type PortionFruit = Pick<Fruit, 'portionGPerGuest' | 'yieldPct' | 'unitWeightG'>;
+type PurchasedFruit = Pick<Fruit, 'yieldPct' | 'unitWeightG'>;
 
 export type PurchaseQuantity = {
   fruitId: string;
@@ -43,12 +44,14 @@ export function calculatePurchaseWeightG(edibleWeightMg: number, { yieldPct }: P
   return (edibleWeightMg * 100) / (yieldPct * MG_PER_G);
 }
 
-export function calculatePurchaseUnits(
-  edibleWeightMg: number,
-  { yieldPct, unitWeightG }: Pick<Fruit, 'yieldPct' | 'unitWeightG'>,
-): number {
-  // Divide once: an intermediate quotient can make Math.ceil add one unit.
-  return Math.ceil((edibleWeightMg * 100) / (yieldPct * unitWeightG * MG_PER_G));
+/** Returns the edible weight of one purchase unit, as an integer. */
+export function calculateUnitEdibleWeightMg({ yieldPct, unitWeightG }: PurchasedFruit): number {
+  return (unitWeightG * MG_PER_G * yieldPct) / 100;
+}
+
+export function calculatePurchaseUnits(edibleWeightMg: number, fruit: PurchasedFruit): number {
+  // Both operands are integers: an inexact intermediate quotient can make Math.ceil add one unit.
+  return Math.ceil(edibleWeightMg / calculateUnitEdibleWeightMg(fruit));
 }
 
 export function calculatePurchaseQuantities(

@@ -9,10 +9,10 @@ import { planTrays, type TrayPlan } from './trays';
 
 /** In time order. */
 export const PREP_STAGES = ['dayBefore', 'onTheDay', 'lastMinute'] as const;
-export type PrepStage = (typeof PREP_STAGES)[number];
+type PrepStage = (typeof PREP_STAGES)[number];
 
 export const CAUTIONS = ['choking', 'latexAllergy', 'pollenAllergy', 'medicines', 'kidneyDisease'] as const;
-export type Caution = (typeof CAUTIONS)[number];
+type Caution = (typeof CAUTIONS)[number];
 
 export type FruitPrep = {
   /** The earliest stage at which the fruit can be cut. */

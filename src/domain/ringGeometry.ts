@@ -2,6 +2,7 @@
 // Angles are radians, clockwise from the top.
 import { arc as createArcGenerator } from 'd3-shape';
 
+import { sumNumbers } from './numbers';
 import { TOTAL_SHARE_PCT } from './platter';
 
 export const RING_OUTER_RADIUS = 0.9;
@@ -16,8 +17,7 @@ const generateArcPath = createArcGenerator();
 
 /** Returns one arc per share. A total under 100 leaves bare plate, and a total over 100 is scaled to a full turn. */
 export function calculateZoneArcs(shares: number[]): Arc[] {
-  const totalPct = shares.reduce((sum, sharePct) => sum + sharePct, 0);
-  const fullTurnPct = Math.max(totalPct, TOTAL_SHARE_PCT);
+  const fullTurnPct = Math.max(sumNumbers(shares), TOTAL_SHARE_PCT);
   // Accumulate integer shares, not angles, so that an unchanged zone keeps bit-identical angles.
   let cumulativePct = 0;
   return shares.map((sharePct) => {

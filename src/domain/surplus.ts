@@ -3,6 +3,7 @@ import { sumNumbers } from './numbers';
 import {
   calculateEdibleWeightsMg,
   calculatePurchaseUnits,
+  calculateUnitEdibleWeightMg,
   MG_PER_G,
   type PortionFruit,
   type PortionPlatter,
@@ -10,8 +11,7 @@ import {
 
 /** Returns the edible weight that whole purchase units hold beyond `edibleWeightMg`, as an integer. */
 export function calculateFruitSurplusMg(edibleWeightMg: number, fruit: PortionFruit): number {
-  const unitEdibleWeightMg = (fruit.unitWeightG * MG_PER_G * fruit.yieldPct) / 100;
-  return calculatePurchaseUnits(edibleWeightMg, fruit) * unitEdibleWeightMg - edibleWeightMg;
+  return calculatePurchaseUnits(edibleWeightMg, fruit) * calculateUnitEdibleWeightMg(fruit) - edibleWeightMg;
 }
 
 /** Returns the edible weight that is bought for `platter` and not served. */

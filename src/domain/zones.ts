@@ -1,10 +1,15 @@
 import { getFruit, type FruitsById } from './fruit';
+import { sumNumbers } from './numbers';
 import { MAX_ZONE_COUNT, type Zone, type ZoneShare } from './platter';
 import { isInSeason } from './seasons';
 import { appendShare, balanceShares, splitSharesEvenly } from './shares';
 
 export function getShares(zones: ZoneShare[]): number[] {
   return zones.map((zone) => zone.sharePct);
+}
+
+export function sumShares(zones: ZoneShare[]): number {
+  return sumNumbers(getShares(zones));
 }
 
 /** Sums the shares of each fruit, in order of first appearance. */

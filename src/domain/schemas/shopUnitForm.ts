@@ -6,8 +6,8 @@ import { parsePriceMinor } from '../prices';
 import { parseWeightG, WEIGHT_UNITS, type WeightUnit } from '../weights';
 import { priceMinorSchema, unitWeightSchema } from './fields';
 
-export type ShopUnitFormInput = { unitLabel: UnitLabel; weightText: string; weightUnit: WeightUnit; priceText: string };
-export type ShopUnitFormOutput = Omit<ShopUnit, 'fruitId'>;
+type ShopUnitFormInput = { unitLabel: UnitLabel; weightText: string; weightUnit: WeightUnit; priceText: string };
+type ShopUnitFormOutput = Omit<ShopUnit, 'fruitId'>;
 
 /** An empty `priceText` means that the fruit has no price. */
 export function createShopUnitFormSchema(currencyCode: string): z.ZodMiniType<ShopUnitFormOutput, ShopUnitFormInput> {

@@ -1,6 +1,6 @@
 import { getFruit, type Fruit, type FruitsById } from '../fruit';
 import type { PlatterDesign } from '../platter';
-import { calculatePurchaseUnits, MG_PER_G } from '../portions';
+import { calculatePurchaseUnits, calculateUnitEdibleWeightMg } from '../portions';
 import {
   calculateContribution,
   calculateCurrentContributions,
@@ -66,7 +66,7 @@ function rebuildItem(item: FruitItem, sources: ItemSource[], fruit: Fruit, rules
   if (boughtUnits === null) return rebuiltItem;
 
   // Compare weights and not counts, because the unit may have changed since the check.
-  const boughtEdibleWeightMg = (boughtUnits * item.unitWeightG * MG_PER_G * fruit.yieldPct) / 100;
+  const boughtEdibleWeightMg = boughtUnits * calculateUnitEdibleWeightMg({ ...fruit, unitWeightG: item.unitWeightG });
   const increaseUnits = calculatePurchaseUnits(Math.max(0, edibleWeightMg - boughtEdibleWeightMg), purchasedFruit);
   return { ...rebuiltItem, increaseUnits, checked: increaseUnits === 0 };
 }

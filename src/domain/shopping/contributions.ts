@@ -46,7 +46,7 @@ function isSameContribution(first: Contribution, second: Contribution): boolean 
   );
 }
 
-export type ListChange = 'platter' | 'unit';
+type ListChange = 'platter' | 'unit';
 
 /** Returns what Recalculate would bring up to date, or null when the list is current. */
 export function findListChange(listWithPlatters: ListWithPlatters, fruitsById: FruitsById): ListChange | null {
