@@ -9,7 +9,8 @@ export type BackupProblem =
 
 export type BackupParseResult = { backup: Backup } | { problem: BackupProblem };
 
-const headerSchema = z.object({ app: z.literal(BACKUP_APP_ID), version: z.int().check(z.positive()) });
+const appSchema = z.object({ app: z.literal(BACKUP_APP_ID) });
+const versionSchema = z.object({ version: z.int().check(z.positive()) });
 
 /** `path` is the location of a validation issue, such as ['platters', 2, 'guestCount']. */
 function describeInvalidRecord([section, ...recordPath]: PropertyKey[]): BackupProblem {
@@ -34,9 +35,10 @@ export function parseBackup(text: string, knownFruitIds: ReadonlySet<string>): B
     return { problem: { kind: 'damaged' } };
   }
 
-  const header = headerSchema.safeParse(json);
-  if (!header.success) return { problem: { kind: 'notBackup' } };
-  if (header.data.version > BACKUP_VERSION) return { problem: { kind: 'newerVersion' } };
+  if (!appSchema.safeParse(json).success) return { problem: { kind: 'notBackup' } };
+  const version = versionSchema.safeParse(json).data?.version;
+  if (version === undefined) return { problem: { kind: 'damaged' } };
+  if (version > BACKUP_VERSION) return { problem: { kind: 'newerVersion' } };
 
   const result = createBackupSchema(knownFruitIds).safeParse(json);
   return result.success ? { backup: result.data } : { problem: describeInvalidRecord(result.error.issues[0].path) };

@@ -8,8 +8,8 @@ import { REGIONS } from '../settings';
 import { createDesignSchema } from './design';
 import {
   createFruitIdSchema,
+  createUniqueArraySchema,
   guestCountSchema,
-  hasUniqueValues,
   idSchema,
   nameSchema,
   priceMinorSchema,
@@ -20,17 +20,14 @@ import { isFruitItem, type ShoppingList } from '../shopping/shoppingList';
 /** Normalizes to UTC with milliseconds, so that timestamps compare as strings. */
 const timestampSchema = z.pipe(
   z.iso.datetime({ offset: true }),
-  z.transform((timestamp) => new Date(timestamp).toISOString()),
+  z.string().check(
+    z.overwrite((timestamp) => new Date(timestamp).toISOString()),
+    // An offset can move the time out of the four-digit years.
+    z.iso.datetime(),
+  ),
 );
 const countSchema = z.int().check(z.nonnegative());
 const purchaseUnitShape = { unitLabel: z.enum(UNIT_LABELS), unitWeightG: unitWeightSchema };
-
-function createUniqueArraySchema<Element>(
-  elementSchema: z.ZodMiniType<Element>,
-  getKey: (element: Element) => string,
-): z.ZodMiniType<Element[]> {
-  return z.array(elementSchema).check(z.refine((elements) => hasUniqueValues(elements.map(getKey))));
-}
 
 function createPlatterSchema(knownFruitIds: ReadonlySet<string>): z.ZodMiniType<Platter> {
   const savedDesignSchema = createDesignSchema(knownFruitIds).check(
@@ -49,7 +46,8 @@ function hasConsistentItems({ sources, items }: ShoppingList): boolean {
   const platterIds = new Set(sources.map((source) => source.platterId));
   const fruitItems = items.filter(isFruitItem);
   return (
-    hasUniqueValues(fruitItems.map((item) => item.fruitId)) &&
+    new Set(fruitItems.map((item) => item.fruitId)).size === fruitItems.length &&
+    fruitItems.every((item) => item.increaseUnits <= item.quantityUnits) &&
     fruitItems.every((item) => item.sources.every((source) => platterIds.has(source.platterId)))
   );
 }
@@ -67,7 +65,7 @@ function createShoppingListSchema(knownFruitIds: ReadonlySet<string>): z.ZodMini
       computedUnits: countSchema,
       isManual: z.boolean(),
       increaseUnits: countSchema,
-      sources: createUniqueArraySchema(itemSourceSchema, (source) => source.platterId),
+      sources: createUniqueArraySchema(itemSourceSchema, 'platterId'),
     }),
   ]);
   const listSourceSchema = z.object({ platterId: idSchema, platterName: nameSchema });
@@ -79,8 +77,8 @@ function createShoppingListSchema(knownFruitIds: ReadonlySet<string>): z.ZodMini
       units: z.enum(UNIT_SYSTEMS),
       createdAt: timestampSchema,
       modifiedAt: timestampSchema,
-      sources: createUniqueArraySchema(listSourceSchema, (source) => source.platterId),
-      items: createUniqueArraySchema(itemSchema, (item) => item.id),
+      sources: createUniqueArraySchema(listSourceSchema, 'platterId'),
+      items: createUniqueArraySchema(itemSchema, 'id'),
     })
     .check(z.refine(hasConsistentItems, { path: ['items'] }));
 }
@@ -105,8 +103,8 @@ export function createBackupSchema(knownFruitIds: ReadonlySet<string>): z.ZodMin
       region: z.enum(REGIONS),
       modifiedAt: z.nullable(timestampSchema),
     }),
-    shopUnits: createUniqueArraySchema(shopUnitSchema, (shopUnit) => shopUnit.fruitId),
-    platters: createUniqueArraySchema(createPlatterSchema(knownFruitIds), (platter) => platter.id),
-    shoppingLists: createUniqueArraySchema(createShoppingListSchema(knownFruitIds), (list) => list.id),
+    shopUnits: createUniqueArraySchema(shopUnitSchema, 'fruitId'),
+    platters: createUniqueArraySchema(createPlatterSchema(knownFruitIds), 'id'),
+    shoppingLists: createUniqueArraySchema(createShoppingListSchema(knownFruitIds), 'id'),
   });
 }

@@ -12,8 +12,8 @@ import {
 import {
   createFruitIdSchema,
   createIntegerSchema,
+  createUniqueArraySchema,
   guestCountSchema,
-  hasUniqueValues,
   idSchema,
   nameSchema,
 } from './fields';
@@ -35,10 +35,6 @@ export function createDesignSchema(knownFruitIds: ReadonlySet<string>): z.ZodMin
     eventMonth: z.nullable(createIntegerSchema(1, 12)),
     portionPct: z.literal(PORTION_LEVELS.map((level) => level.portionPct)),
     templateId: z.nullable(idSchema),
-    zones: z.array(zoneSchema).check(
-      z.minLength(1),
-      z.maxLength(MAX_ZONE_COUNT),
-      z.refine((zones) => hasUniqueValues(zones.map((zone) => zone.id))),
-    ),
+    zones: createUniqueArraySchema(zoneSchema, 'id').check(z.minLength(1), z.maxLength(MAX_ZONE_COUNT)),
   });
 }

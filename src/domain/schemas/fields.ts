@@ -20,15 +20,35 @@ export function createFruitIdSchema(knownFruitIds: ReadonlySet<string>): z.ZodMi
   return z.string().check(z.refine((fruitId) => knownFruitIds.has(fruitId)));
 }
 
-export function hasUniqueValues(values: string[]): boolean {
-  return new Set(values).size === values.length;
+/** Reports a repeated value of `keyName` at the element that repeats it. */
+export function createUniqueArraySchema<Element>(
+  elementSchema: z.ZodMiniType<Element>,
+  keyName: keyof Element,
+): z.ZodMiniType<Element[]> {
+  return z.array(elementSchema).check(
+    z.superRefine((elements, context) => {
+      const seenKeys = new Set<unknown>();
+      elements.forEach((element, index) => {
+        if (seenKeys.has(element[keyName])) context.addIssue({ code: 'custom', path: [index, keyName] });
+        seenKeys.add(element[keyName]);
+      });
+    }),
+  );
 }
 
-export const idSchema = z.string().check(z.minLength(1));
+/** SQLite cannot store U+0000 or an unpaired surrogate as text. */
+const CONTROL_CHARACTER_OR_UNPAIRED_SURROGATE = /[\p{Cc}\p{Cs}]/u;
+
+function isStorableText(text: string): boolean {
+  return !CONTROL_CHARACTER_OR_UNPAIRED_SURROGATE.test(text);
+}
+
+export const idSchema = z.string().check(z.minLength(1), z.refine(isStorableText));
 
 export const nameSchema = z.string().check(
   z.overwrite(normalizeName),
   z.minLength(1),
+  z.refine(isStorableText),
   z.refine((name) => countCodePoints(name) <= MAX_NAME_LENGTH),
 );
 
