@@ -26,8 +26,22 @@ export function createDatabase(executeSql: SqlExecutor): Database {
     return result;
   }
 
+  async function runInTransaction<Result>(task: Task<Result>): Promise<Result> {
+    try {
+      await executeSql('begin', []);
+      const result = await task(connection);
+      await executeSql('commit', []);
+      return result;
+    } catch (error) {
+      // After some errors, such as a full disk, SQLite has already rolled back. This statement then fails, and
+      // drizzle's own `transaction` would report that failure in place of `error`.
+      await executeSql('rollback', []).catch(() => undefined);
+      throw error;
+    }
+  }
+
   return {
     runQueries: (task) => enqueueTask(() => task(connection)),
-    runTransaction: (task) => enqueueTask(() => connection.transaction(task)),
+    runTransaction: (task) => enqueueTask(() => runInTransaction(task)),
   };
 }

@@ -22,6 +22,9 @@ export async function migrateDatabase(executeSql: SqlExecutor, migrations: strin
   const userVersion = Number(storedVersion);
   if (userVersion > migrations.length) throw new NewerDatabaseError(userVersion, migrations.length);
 
+  // Overwrites deleted rows, which would otherwise stay in the file's free pages even after an erase.
+  await executeSql('PRAGMA secure_delete = ON', []);
+
   const database = createDatabase(executeSql);
   for (let index = userVersion; index < migrations.length; index += 1) {
     // A migration that rebuilds a table drops the old one, which would cascade to its child rows.
@@ -30,6 +33,9 @@ export async function migrateDatabase(executeSql: SqlExecutor, migrations: strin
       for (const statement of migrations[index].split(STATEMENT_SEPARATOR)) {
         await connection.run(sql.raw(statement));
       }
+      const violations = await connection.all(sql`PRAGMA foreign_key_check`);
+      if (violations.length > 0)
+        throw new Error(`Migration ${index} leaves ${violations.length} foreign key violations`);
       await connection.run(sql.raw(`PRAGMA user_version = ${index + 1}`));
     });
   }

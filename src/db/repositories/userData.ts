@@ -1,5 +1,3 @@
-import { sql } from 'drizzle-orm';
-
 import { isNewerRecord, type UserData } from '@/domain/backup';
 import type { Region } from '@/domain/settings';
 
@@ -84,8 +82,6 @@ export function restoreUserData(
 /** Returns the database to its state after the first launch. */
 export function eraseUserData(database: Database, initialRegion: Region): Promise<void> {
   return database.runTransaction(async (connection) => {
-    // Overwrites the deleted rows, which would otherwise stay in the file's free pages.
-    await connection.run(sql`PRAGMA secure_delete = ON`);
     for (const table of [shoppingLists, platters, shopUnits, seasonOverrides, settings]) {
       await connection.delete(table);
     }
