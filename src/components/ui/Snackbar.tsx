@@ -38,36 +38,43 @@ export function Snackbar({ position }: Props): ReactNode {
   }
 
   return (
-    <Animated.View
-      role="alert"
-      entering={FadeIn.duration(MOTION_DURATION_MS)}
-      style={[layout.tightRow, styles.snackbar, position]}
-    >
-      <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} color={isError ? 'badge' : 'heroAccent'} />
-      <View style={styles.content}>
-        <AppText variant="small" color="onHero" style={styles.text}>
-          {text}
-        </AppText>
-        {action && (
-          <Touchable onPress={runAction} style={[layout.centered, styles.action]}>
-            <AppText variant="smallStrong" color="heroAccent">
-              {action.label}
-            </AppText>
-          </Touchable>
+    // The position is on a wrapper: Reanimated ignores a view's layout changes while it is entering.
+    <View collapsable={false} style={[styles.anchor, position]}>
+      <Animated.View
+        role="alert"
+        entering={FadeIn.duration(MOTION_DURATION_MS)}
+        style={[layout.tightRow, styles.snackbar]}
+      >
+        <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} color={isError ? 'badge' : 'heroAccent'} />
+        <View style={styles.content}>
+          <AppText variant="small" color="onHero" style={styles.text}>
+            {text}
+          </AppText>
+          {action && (
+            <Touchable onPress={runAction} style={[layout.centered, styles.action]}>
+              <AppText variant="smallStrong" color="heroAccent">
+                {action.label}
+              </AppText>
+            </Touchable>
+          )}
+        </View>
+        {isError && (
+          <IconButton
+            variant="plain"
+            color="onHero"
+            icon="close"
+            label={t('common.dismiss')}
+            onPress={dismissSnackbar}
+          />
         )}
-      </View>
-      {isError && (
-        <IconButton variant="plain" color="onHero" icon="close" label={t('common.dismiss')} onPress={dismissSnackbar} />
-      )}
-    </Animated.View>
+      </Animated.View>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  anchor: { position: 'absolute', left: SPACING.lg, right: SPACING.lg },
   snackbar: {
-    position: 'absolute',
-    left: SPACING.lg,
-    right: SPACING.lg,
     minHeight: 52,
     paddingLeft: 14,
     paddingRight: SPACING.xs,
