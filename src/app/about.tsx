@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PlatterRing } from '@/components/ring/PlatterRing';
-import { AppText } from '@/components/ui/AppText';
+import { AppText, MAX_TITLE_SCALE } from '@/components/ui/AppText';
 import { Card, RowCard } from '@/components/ui/Card';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { layout } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
-import { MAX_TITLE_SCALE, ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Section } from '@/components/ui/Section';
 import { navigateBack } from '@/hooks/navigation';
 import { useServices } from '@/services/ServicesContext';

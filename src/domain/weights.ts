@@ -19,7 +19,9 @@ export function createWeightFormatter(languageTag: string): WeightFormatter {
   function formatMetricWeight(weightG: number): string {
     const wholeGrams = Math.round(weightG);
     if (wholeGrams < KILOGRAM_THRESHOLD_G) return `${wholeNumber.format(wholeGrams)} g`;
-    return `${oneDecimal.format(weightG / GRAMS_PER_UNIT.kg)} kg`;
+    // Rounded here, because Intl rounds a tie to even on iOS and up on Android.
+    const roundedWeightG = Math.round(weightG / 100) * 100;
+    return `${oneDecimal.format(roundedWeightG / GRAMS_PER_UNIT.kg)} kg`;
   }
 
   function formatImperialWeight(weightG: number): string {

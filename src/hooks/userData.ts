@@ -28,7 +28,8 @@ export function useExportBackup(): Action<void, 'shared' | 'tooLarge'> {
       const content = serializeBackup({ exportedAt, ...(await exportUserData(database)) });
       if (new TextEncoder().encode(content).length > MAX_BACKUP_SIZE_BYTES) return 'tooLarge';
 
-      const [date] = exportedAt.split('T');
+      // The en-CA locale writes the local date as YYYY-MM-DD.
+      const date = new Date(exportedAt).toLocaleDateString('en-CA');
       const fileName = buildFileName(t('data.fileName', { date }), 'json');
       await sharing.shareFile({ fileName, format: 'json', content, encoding: 'utf8' });
       return 'shared';

@@ -19,7 +19,7 @@ import { FruitImage, FruitTile } from './FruitImage';
 import { SeasonStrip } from './SeasonStrip';
 import { SeasonTag } from './SeasonTag';
 import { ShopUnitRow } from './ShopUnitRow';
-import { AppText } from '../ui/AppText';
+import { AppText, MAX_TITLE_SCALE } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { RowCard } from '../ui/Card';
 import { Chip } from '../ui/Chip';
@@ -27,7 +27,6 @@ import { IconButton } from '../ui/IconButton';
 import { layout } from '../ui/layout';
 import { Notice } from '../ui/Notice';
 import { Screen, ScreenFooter, ScreenScrollView } from '../ui/Screen';
-import { MAX_TITLE_SCALE } from '../ui/ScreenHeader';
 import { Section } from '../ui/Section';
 import { Stats } from '../ui/Stats';
 

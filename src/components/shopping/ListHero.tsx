@@ -11,11 +11,10 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { joinDetails } from '@/i18n/phrases';
 import { useColors } from '@/theme/theme';
 
-import { AppText } from '../ui/AppText';
+import { AppText, MAX_TITLE_SCALE } from '../ui/AppText';
 import { HeroCard } from '../ui/HeroCard';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
-import { MAX_TITLE_SCALE } from '../ui/ScreenHeader';
 
 const DIAL_SIZE = 72;
 const STROKE_WIDTH = 7;

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { findZoneProblem } from '@/domain/designs';
-import { sumNumbers } from '@/domain/numbers';
 import { MAX_ZONE_COUNT, TOTAL_SHARE_PCT, type Platter, type Zone } from '@/domain/platter';
-import { balanceZones, getShares } from '@/domain/zones';
+import { balanceZones, sumShares } from '@/domain/zones';
 import { navigateToListPicker } from '@/hooks/navigation';
 import { useSaveDraft } from '@/hooks/platters';
 import { useDraftActions } from '@/hooks/runtime';
@@ -29,7 +28,7 @@ export function SaveBar({ zones }: { zones: Zone[] }): ReactNode {
   const addZone = useAddZone();
   const saveDraft = useSaveDraft();
 
-  const totalPct = sumNumbers(getShares(zones));
+  const totalPct = sumShares(zones);
   const isBalanced = totalPct === TOTAL_SHARE_PCT;
   const problem = findZoneProblem(zones);
 

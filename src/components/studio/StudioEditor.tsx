@@ -2,9 +2,8 @@ import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { sumNumbers } from '@/domain/numbers';
 import type { PlatterDesign } from '@/domain/platter';
-import { getShares } from '@/domain/zones';
+import { sumShares } from '@/domain/zones';
 import { navigateHome } from '@/hooks/navigation';
 import { useDraft, useDraftActions } from '@/hooks/runtime';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -28,7 +27,7 @@ export function StudioEditor({ draft }: { draft: PlatterDesign }): ReactNode {
   const panelZone = draft.zones.find((zone) => zone.id === panelZoneId);
   const swapZone = draft.zones.find((zone) => zone.id === swapZoneId);
 
-  useAnnouncement(t('studio.total', { totalPct: sumNumbers(getShares(draft.zones)) }));
+  useAnnouncement(t('studio.total', { totalPct: sumShares(draft.zones) }));
   useBackHandler(() => (panelZone ? closeZonePanel() : requestLeave(navigateHome)), useIsFocused());
 
   return (

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { useDraft, useDraftActions } from '@/hooks/runtime';
 
 import { ShareImageButton } from './ShareImageButton';
-import { AppText } from '../ui/AppText';
+import { AppText, MAX_TITLE_SCALE } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { layout } from '../ui/layout';
 import { NameSheet } from '../ui/NameSheet';
-import { MAX_TITLE_SCALE, ScreenHeader } from '../ui/ScreenHeader';
+import { ScreenHeader } from '../ui/ScreenHeader';
 import { Touchable } from '../ui/Touchable';
 
 export function StudioHeader({ name }: { name: string }): ReactNode {

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getFruit } from '@/domain/fruit';
-import { sumNumbers } from '@/domain/numbers';
 import { MIN_SHARE_PCT, TOTAL_SHARE_PCT, type PlatterDesign, type Zone } from '@/domain/platter';
 import { calculatePurchaseQuantities } from '@/domain/portions';
-import { getShares, isZoneOutOfSeason, removeZone } from '@/domain/zones';
+import { sumShares, isZoneOutOfSeason, removeZone } from '@/domain/zones';
 import { useFruitsById } from '@/hooks/fruits';
 import { useOpenFruitPicker } from '@/hooks/navigation';
 import { useDraftActions, useFormatters } from '@/hooks/runtime';
@@ -87,7 +86,7 @@ export function ZonePanel({ draft, zone, onSwap }: Props): ReactNode {
   const { editZones, closeZonePanel } = useDraftActions();
   const changeShare = useChangeZoneShare(zone.id);
   const isOutOfSeason = isZoneOutOfSeason(zone, useFruitsById(), useDraftMonth());
-  const totalPct = sumNumbers(getShares(draft.zones));
+  const totalPct = sumShares(draft.zones);
 
   // A snackbar would cover the ring.
   useEffect(dismissSnackbar, []);

@@ -6,6 +6,8 @@ import type { ColorName } from '@/theme/tokens';
 import { TEXT_VARIANTS, type TextVariant } from '@/theme/typography';
 
 export const MAX_TEXT_SCALE = 2;
+/** A title is already large, and at twice its size it would leave no room for the buttons beside it. */
+export const MAX_TITLE_SCALE = 1.3;
 
 type Props = TextProps & { variant?: TextVariant; color?: ColorName; isCentered?: boolean };
 

@@ -5,14 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { useLayoutClass } from '@/hooks/useLayoutClass';
 import { SPACING } from '@/theme/tokens';
 
-import { AppText } from './AppText';
+import { AppText, MAX_TITLE_SCALE } from './AppText';
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { layout } from './layout';
-
-/** A title is already large, and at twice its size it would leave no room for the header's buttons. */
-export const MAX_TITLE_SCALE = 1.3;
 
 type Props = {
   title?: string;

@@ -5,7 +5,7 @@ import Animated, { SlideInDown, SlideOutDown } from 'react-native-reanimated';
 
 import { MOTION_DURATION_MS } from '@/theme/tokens';
 
-import { AppText } from './AppText';
+import { AppText, MAX_TITLE_SCALE } from './AppText';
 import { IconButton } from './IconButton';
 import { layout } from './layout';
 import { Overlay } from './Overlay';
@@ -28,7 +28,7 @@ export function Sheet({ title, subtitle, leading, children, footer, onClose }: S
     <View style={layout.row}>
       {leading}
       <View style={layout.fill}>
-        <AppText role="heading" variant="title" numberOfLines={2}>
+        <AppText role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={MAX_TITLE_SCALE}>
           {title}
         </AppText>
         {subtitle && (

@@ -58,7 +58,7 @@ export const data = {
     notBackup: 'It isn’t a Rondelle backup.',
     newerVersion: 'It was made by a newer version of Rondelle. Update the app first.',
     invalidRecord: 'Something is missing, repeated or wrong in {{location}}.',
-    invalidField: '“{{fieldName}}” is missing or wrong in {{location}}.',
+    invalidField: '“{{fieldName}}” is missing, repeated or wrong in {{location}}.',
   },
   recordInSection: 'number {{recordNumber}} of {{sectionName}}',
   sections: {
