@@ -17,6 +17,12 @@ const nodeProject = {
   transform: { ...iosPreset.transform, '\\.mjs$': 'babel-jest' },
 };
 
+// Acceptance and device tests run on both platforms. A screen test runs on iOS, or on Android when its name says so.
+const IGNORED_TEST_PATTERN_BY_PLATFORM = {
+  ios: '\\.android\\.test\\.',
+  android: '/tests/screens/(?!.*\\.android\\.test\\.)',
+};
+
 function createAppProject(platform) {
   const babelTransform = [
     'babel-jest',
@@ -27,6 +33,7 @@ function createAppProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/tests/**/*.test.{ts,tsx}'],
+    testPathIgnorePatterns: [IGNORED_TEST_PATTERN_BY_PLATFORM[platform]],
     resolver: 'react-native-worklets/jest/resolver',
     transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
     setupFiles: ['react-native-gesture-handler/jestSetup'],

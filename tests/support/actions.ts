@@ -16,6 +16,11 @@ export function pressButton(name) {
   return pressElement(getButton(name));
 }
 
+/** For an action that the screen offers twice, such as in a row and in the snackbar. */
+export function pressLastButton(name) {
+  return pressElement(screen.getAllByRole('button', { name }).at(-1));
+}
+
 export function pressCheckbox(name) {
   return pressElement(getCheckbox(name));
 }
@@ -40,6 +45,15 @@ export async function pressRapidly(elements) {
 export function doubleTapButton(name) {
   const button = getButton(name);
   return pressRapidly([button, button]);
+}
+
+/** Holds the button for `durationMs` after the press has become a long press. */
+export async function holdButton(name, durationMs = 0) {
+  const button = getButton(name);
+  fireEvent(button, 'longPress');
+  await advanceTime(durationMs);
+  fireEvent(button, 'pressOut');
+  await flushUpdates();
 }
 
 export async function enterText(label, text) {

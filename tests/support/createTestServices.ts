@@ -20,7 +20,7 @@ export function createRecordingSeasonSource(scenario) {
 /** Services that record their calls. The clock is Jest's fake one: set it with `jest.setSystemTime`. */
 export function createTestServices(executeSql, overrides = {}) {
   return {
-    openDatabase: async () => executeSql,
+    openDatabase: jest.fn(async () => executeSql),
     keyValueStorage: createKeyValueStorage(),
     catalog: bundledCatalog,
     seasonSource: createRecordingSeasonSource('valid'),

@@ -1,9 +1,27 @@
-import { enterText, pressButton, pressTab } from './actions';
+import { enterText, pressButton, pressRadio, pressTab } from './actions';
 
 /** Types into the stepper whose value button has the name `valueLabel`, such as "Guests: 10". */
 export async function typeStepperValue(valueLabel, text) {
   await pressButton(valueLabel);
   await enterText(/^From \d+ to /, text);
+  await pressButton('Done');
+}
+
+export async function typeZoneShare(fruitName, text) {
+  await pressButton(fruitName);
+  await typeStepperValue(/^Zone share: \d+%$/, text);
+  await pressButton('Done');
+}
+
+export async function openFruitPicker(fruitName) {
+  await pressButton(fruitName);
+  await pressButton('Change fruit');
+}
+
+/** Chooses a month or a portion level for the open platter. */
+export async function chooseEventOption(name) {
+  await pressButton(/^Month and portion: /);
+  await pressRadio(name);
   await pressButton('Done');
 }
 
@@ -36,4 +54,31 @@ export async function openList(name = 'Weekend shop') {
 export async function addTextItem(name) {
   await pressButton('Add an item');
   await submitName(name, 'Add');
+}
+
+export async function openYourData() {
+  await pressTab('Settings');
+  await pressButton('Your data');
+}
+
+/** Picks a file with the content `text` on the "Your data" screen. */
+export async function pickBackupFile(services, text) {
+  services.pickFile.mockResolvedValueOnce({ sizeBytes: Buffer.byteLength(text), readText: async () => text });
+  await pressButton('Restore from a backup');
+}
+
+/** Returns the content of the file that the "Your data" screen shares. */
+export async function exportBackup(services) {
+  await pressButton('Export a backup');
+  return services.sharing.shareFile.mock.lastCall[0].content;
+}
+
+export async function restoreBackup(services, text) {
+  await pickBackupFile(services, text);
+  await pressButton('Restore');
+}
+
+export async function eraseAllData() {
+  await pressButton('Erase all data');
+  await pressButton('Erase everything');
 }

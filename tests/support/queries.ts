@@ -37,12 +37,12 @@ export function getPlatterNames() {
 
 /** The names on the catalog's rendered cards. */
 export function getFruitNames() {
-  return screen.queryAllByLabelText(/ · Pairs with /).map(getFirstText);
+  return screen.queryAllByLabelText(/ · Pairs with /).map((card) => card.props.accessibilityLabel.split(' · ')[0]);
 }
 
 /** What a screen reader says for each zone row, such as "Kiwi · 40% · 658 g · In season". */
 export function getZoneLabels() {
-  return screen.queryAllByLabelText(/ · \d+% · /).map((row) => row.props.accessibilityLabel);
+  return screen.queryAllByLabelText(/ · \d+%( · |$)/).map((row) => row.props.accessibilityLabel);
 }
 
 /** Each zone's fruit and share, such as "Kiwi 40%". */

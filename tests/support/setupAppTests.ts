@@ -16,7 +16,11 @@ beforeEach(() => {
   }
 });
 
-afterEach(() => {
+function assertNoConsoleMessages() {
   const messages = consoleMessages.splice(0);
   if (messages.length > 0) throw new Error(`Unexpected console.error or console.warn:\n${messages.join('\n')}`);
-});
+}
+
+afterEach(assertNoConsoleMessages);
+// The testing library unmounts the last test's app after the hook above.
+afterAll(assertNoConsoleMessages);

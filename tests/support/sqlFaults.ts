@@ -6,6 +6,11 @@ export function createSqlFaults(executeSql) {
   let blockedPattern = null;
   const unblockCallbacks = [];
 
+  function unblockStatements() {
+    blockedPattern = null;
+    unblockCallbacks.splice(0).forEach((unblock) => unblock());
+  }
+
   return {
     async executeSql(sql, params) {
       if (blockedPattern?.test(sql)) await new Promise((resolve) => unblockCallbacks.push(resolve));
@@ -18,10 +23,10 @@ export function createSqlFaults(executeSql) {
     blockStatements(pattern) {
       blockedPattern = pattern;
     },
+    unblockStatements,
     clearFaults() {
       failingPattern = null;
-      blockedPattern = null;
-      unblockCallbacks.splice(0).forEach((unblock) => unblock());
+      unblockStatements();
     },
   };
 }
