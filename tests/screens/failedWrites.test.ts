@@ -1,0 +1,231 @@
+import { screen } from '@testing-library/react-native';
+
+import { enterText, pressButton, pressCheckbox, pressRadio, pressRapidly, pressTab } from '../support/actions';
+import { GARDEN_PARTY } from '../support/fixtures';
+import {
+  addTextItem,
+  chooseMenuItem,
+  deletePlatter,
+  eraseAllData,
+  submitName,
+  typeStepperValue,
+} from '../support/flows';
+import { launchApp, launchList, launchStudio } from '../support/launchApp';
+import {
+  getButton,
+  getCheckbox,
+  getHeading,
+  getItemNames,
+  getItemTexts,
+  getPlatterNames,
+  getTexts,
+} from '../support/queries';
+import { WRITE_STATEMENTS } from '../support/sqlFaults';
+import { advanceTime, flushUpdates } from '../support/timers';
+
+const FAILURE_TEXT = 'That didn’t work, and nothing was changed.';
+
+let app;
+
+function failWrites() {
+  app.database.failStatements(WRITE_STATEMENTS);
+}
+
+async function retryWithoutFault() {
+  app.database.clearFaults();
+  await pressButton('Retry');
+}
+
+describe('in the Studio', () => {
+  beforeEach(async () => {
+    app = await launchStudio();
+    await pressButton('Guests: increase');
+    failWrites();
+    await pressButton('Save');
+  });
+
+  test('a failed Save is reported, and the edit stays unsaved', async () => {
+    expect(screen.getByText('Couldn’t save. Your changes are still here.')).toBeOnTheScreen();
+    expect(getButton('Guests: 11')).toBeOnTheScreen();
+    await pressTab('My Platters');
+    expect(getHeading('Save your changes?')).toBeOnTheScreen();
+  });
+
+  test('Retry saves the draft with the edits made since the failure', async () => {
+    await pressButton('Guests: increase');
+
+    await retryWithoutFault();
+    await pressTab('My Platters');
+
+    expect(screen.getByText('12 guests · 2 zones')).toBeOnTheScreen();
+  });
+});
+
+describe('in My Platters', () => {
+  beforeEach(async () => {
+    app = await launchApp({ platters: [GARDEN_PARTY] });
+    failWrites();
+  });
+
+  async function createList() {
+    await chooseMenuItem('Garden party', 'Add to shopping list');
+    await pressButton('New list');
+    await submitName('Saturday market', 'Create list');
+  }
+
+  test.each([
+    ['Duplicate', () => chooseMenuItem('Garden party', 'Duplicate'), ['Garden party copy', 'Garden party']],
+    ['Delete', () => deletePlatter('Garden party'), []],
+  ])('a failed %s is reported and can be retried', async (_action, performAction, expectedNames) => {
+    await performAction();
+    expect(screen.getByText(FAILURE_TEXT)).toBeOnTheScreen();
+
+    await retryWithoutFault();
+
+    expect(getHeading('My Platters')).toBeOnTheScreen();
+    expect(getPlatterNames()).toEqual(expectedNames);
+  });
+
+  test('a failed template is reported, and Retry opens its platter', async () => {
+    await pressButton('New platter');
+    await pressButton('Picnic');
+    expect(screen.getByText(FAILURE_TEXT)).toBeOnTheScreen();
+
+    await retryWithoutFault();
+
+    expect(getButton('Rename Summer picnic')).toBeOnTheScreen();
+  });
+
+  test('a failed star is reported and does not show', async () => {
+    await pressCheckbox('Favorite: Garden party');
+
+    expect(screen.getByText(FAILURE_TEXT)).toBeOnTheScreen();
+    expect(getCheckbox('Favorite: Garden party')).not.toBeChecked();
+  });
+
+  test('the report stays until it is dismissed', async () => {
+    await pressCheckbox('Favorite: Garden party');
+    await advanceTime(60_000);
+
+    await pressButton('Dismiss');
+
+    expect(screen.queryByText(FAILURE_TEXT)).not.toBeOnTheScreen();
+  });
+
+  test('a failed "Create list" keeps the typed name', async () => {
+    await createList();
+
+    expect(screen.getByText(FAILURE_TEXT)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Saturday market');
+  });
+
+  test('repeating a failed action removes its report, so that Retry cannot run it twice', async () => {
+    await createList();
+    app.database.clearFaults();
+
+    await pressButton('Create list');
+
+    expect(getHeading('Saturday market')).toBeOnTheScreen();
+    expect(screen.queryByText(FAILURE_TEXT)).not.toBeOnTheScreen();
+  });
+});
+
+describe('in a shopping list', () => {
+  beforeEach(async () => {
+    app = await launchList();
+    failWrites();
+  });
+
+  test('a check shows before its write ends, and rolls back when the write fails', async () => {
+    app.database.blockStatements(WRITE_STATEMENTS);
+    await pressCheckbox('Red grapes');
+    expect(getItemNames()).toEqual(['Kiwi', 'Red grapes']);
+
+    app.database.unblockStatements();
+    await flushUpdates();
+
+    expect(screen.getByText(FAILURE_TEXT)).toBeOnTheScreen();
+    expect(getItemNames()).toEqual(['Red grapes', 'Kiwi']);
+  });
+
+  test('several pending steps all roll back', async () => {
+    app.database.blockStatements(WRITE_STATEMENTS);
+    await pressRapidly(Array(3).fill(getButton('Kiwi quantity: increase')));
+
+    app.database.unblockStatements();
+    await flushUpdates();
+
+    expect(getItemTexts('Kiwi')).toEqual(['Kiwi', 'about 90 g each', '8', 'Garden party']);
+  });
+
+  test('Retry applies the typed quantity', async () => {
+    await typeStepperValue('Kiwi quantity: 8', '30');
+
+    await retryWithoutFault();
+
+    expect(getButton('Kiwi quantity: 30')).toBeOnTheScreen();
+  });
+
+  test('a failed text item keeps the typed name', async () => {
+    await addTextItem('Bamboo skewers');
+
+    expect(screen.getByText(FAILURE_TEXT)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Bamboo skewers');
+  });
+
+  test('a failed price keeps the typed amount', async () => {
+    await pressButton('Kiwi');
+    await pressButton('My shop’s size and price');
+    await enterText('Price each (USD)', '0.79');
+
+    await pressButton('Save');
+
+    expect(screen.getByText(FAILURE_TEXT)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Price each (USD)')).toHaveDisplayValue('0.79');
+  });
+
+  test('a failed Recalculate is reported', async () => {
+    await pressButton('Recalculate');
+
+    expect(screen.getByText(FAILURE_TEXT)).toBeOnTheScreen();
+  });
+});
+
+describe('in Settings', () => {
+  beforeEach(async () => {
+    app = await launchApp({ platters: [GARDEN_PARTY], url: '/settings' });
+  });
+
+  test('a failed change is reported and rolls back', async () => {
+    failWrites();
+
+    await pressRadio('Imperial');
+
+    expect(screen.getByText(FAILURE_TEXT)).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'Metric' })).toBeChecked();
+  });
+
+  test('an erase that fails at its commit is reported and keeps the data', async () => {
+    app.database.failStatements(/^commit/);
+    await pressButton('Your data');
+
+    await eraseAllData();
+
+    expect(screen.getByText(FAILURE_TEXT)).toBeOnTheScreen();
+    await app.restartApp();
+    expect(getPlatterNames()).toEqual(['Garden party']);
+  });
+
+  test('a preference that cannot be stored is reported, and Retry stores it', async () => {
+    app.services.keyValueStorage.setItem.mockRejectedValueOnce(new Error('Disk full'));
+    await pressButton('Appearance');
+    await pressRadio('Dark');
+    expect(screen.getByText(/^Your last change may be lost if the app closes\./)).toBeOnTheScreen();
+
+    await pressButton('Retry');
+    await app.restartApp();
+    await pressTab('Settings');
+
+    expect(getTexts(getButton('Appearance'))).toEqual(['Appearance', 'Dark']);
+  });
+});
