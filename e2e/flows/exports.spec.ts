@@ -2,7 +2,15 @@ import { readFileSync } from 'node:fs';
 
 import sharp from 'sharp';
 
-import { downloadWith, getControl, openApp, pickBackupFile, pressControl } from '../support/actions';
+import {
+  downloadWith,
+  eraseAllData,
+  getControl,
+  openApp,
+  openTab,
+  pickBackupFile,
+  pressControl,
+} from '../support/actions';
 import { expect, test } from '../support/fixtures';
 
 test('Share image exports an opaque PNG that is at least 1080 px wide', async ({ page }, testInfo) => {
@@ -19,13 +27,13 @@ test('Share image exports an opaque PNG that is at least 1080 px wide', async ({
 test('an exported backup restores the platters after all data is erased', async ({ page }) => {
   await openApp(page, { sample: 'everyday' }, '/your-data');
   const download = await downloadWith(page, /^Export a backup/);
-  await pressControl(page, /^Erase all data/);
-  await pressControl(page, 'Erase everything');
+  await eraseAllData(page);
 
   await pickBackupFile(page, readFileSync(await download.path()));
   await pressControl(page, 'Restore');
 
   await expect(page.getByRole('alert')).toContainText('Restored 4 platters and 3 shopping lists');
   await pressControl(page, 'Back');
+  await openTab(page, 'My Platters');
   await expect(getControl(page, /^Garden wedding · 180 guests/)).toBeVisible();
 });

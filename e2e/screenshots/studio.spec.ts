@@ -9,7 +9,7 @@ defineScene('studio editing', async (page, captureScreen) => {
   await captureScreen('studio');
   await pressControl(page, /^Grapefruit ·/);
   await captureScreen('studio-panel');
-  await pressControl(page, 'Remove zone');
+  await pressControl(page, /^Remove/);
   await scrollDown(page, 340);
   await captureScreen('studio-under-100');
   await pressControl(page, 'Swap Kiwi');

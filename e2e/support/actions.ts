@@ -87,3 +87,11 @@ export async function pickBackupFile(page, text) {
   ]);
   await fileChooser.setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) });
 }
+
+/** Starts and ends on the "Your data" screen. */
+export async function eraseAllData(page) {
+  await pressControl(page, /^Erase all data/);
+  await pressControl(page, 'Erase everything');
+  await openTab(page, 'Settings');
+  await pressControl(page, /^Your data/);
+}

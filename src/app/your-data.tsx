@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,6 +20,7 @@ import { showSnackbar } from '@/stores/snackbar';
 
 export default function YourDataScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const exportBackup = useExportBackup();
   const eraseUserData = useEraseUserData();
   const [isConfirmingErase, setIsConfirmingErase] = useState(false);
@@ -32,6 +34,8 @@ export default function YourDataScreen(): ReactNode {
 
   function finishErase(): void {
     setIsConfirmingErase(false);
+    // New tabs, because the old ones may still show an erased list or a search.
+    navigation.dispatch({ type: 'RESET', payload: { routes: [{ name: '(tabs)' }] } });
     showSnackbar({ text: t('data.erased') });
   }
 

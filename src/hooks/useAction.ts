@@ -1,16 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { t } from 'i18next';
-import { useRef } from 'react';
+import { useId, useRef } from 'react';
 
-import { showSnackbar } from '@/stores/snackbar';
+import { dismissFailure, showFailure } from '@/stores/snackbar';
 
 import { DOUBLE_TAP_INTERVAL_MS } from './useDoubleTapGuard';
 
 export type Action<Input = void, Result = void> = (input: Input, onSuccess?: (result: Result) => void) => void;
-
-export function showFailure(text: string, retry: () => void): void {
-  showSnackbar({ text, isError: true, action: { label: t('common.retry'), onPress: retry } });
-}
 
 type ActionOptions<Input, Result> = {
   run: (input: Input) => Promise<Result>;
@@ -20,8 +16,8 @@ type ActionOptions<Input, Result> = {
   ignoresRepeats?: boolean;
 };
 
-function runWithRetry(attempt: () => Promise<void>, failureText: string): void {
-  attempt().catch(() => showFailure(failureText, () => runWithRetry(attempt, failureText)));
+function runWithRetry(attempt: () => Promise<void>, failure: { text: string; sourceId: string }): void {
+  attempt().catch(() => showFailure(failure, () => runWithRetry(attempt, failure)));
 }
 
 /** An asynchronous user action. A failure is reported in the snackbar, with Retry. */
@@ -30,6 +26,7 @@ export function useAction<Input = void, Result = void>({
   failureText,
   ignoresRepeats,
 }: ActionOptions<Input, Result>): Action<Input, Result> {
+  const sourceId = useId();
   const repeatWindowEndMs = useRef(-Infinity);
   const { mutateAsync } = useMutation({
     mutationFn: (input: Input) => run(input),
@@ -42,6 +39,8 @@ export function useAction<Input = void, Result = void>({
     const startMs = performance.now();
     if (ignoresRepeats && startMs < repeatWindowEndMs.current) return;
 
+    // The Retry of an earlier failure would run the action a second time.
+    dismissFailure(sourceId);
     repeatWindowEndMs.current = Infinity;
     const result = await mutateAsync(input);
     repeatWindowEndMs.current = startMs + DOUBLE_TAP_INTERVAL_MS;
@@ -49,5 +48,5 @@ export function useAction<Input = void, Result = void>({
   }
 
   return (input, onSuccess) =>
-    runWithRetry(() => attemptAction(input, onSuccess), failureText ?? t('errors.writeFailed'));
+    runWithRetry(() => attemptAction(input, onSuccess), { text: failureText ?? t('errors.writeFailed'), sourceId });
 }

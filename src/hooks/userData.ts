@@ -83,7 +83,7 @@ export function useRestoreBackup(onProgress: (fraction: number | null) => void):
 
 export function useEraseUserData(): Action {
   const { locale, deleteTemporaryFiles } = useServices();
-  const { database, queryClient, draftStore, preferencesStore } = useRuntime();
+  const { database, queryClient, draftStore, preferencesStore, catalogFiltersStore } = useRuntime();
 
   return useAction({
     async run() {
@@ -91,6 +91,7 @@ export function useEraseUserData(): Action {
       await eraseUserData(database, findRegionForCountry(locale.regionCode));
       draftStore.getState().actions.closeDraft();
       preferencesStore.setState(DEFAULT_PREFERENCES);
+      catalogFiltersStore.setState(catalogFiltersStore.getInitialState());
       await queryClient.invalidateQueries({ refetchType: 'all' });
     },
   });

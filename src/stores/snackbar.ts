@@ -1,9 +1,12 @@
+import { t } from 'i18next';
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
-export type SnackbarMessage = {
+type SnackbarMessage = {
   text: string;
   isError?: boolean;
+  /** Identifies the action that failed. */
+  sourceId?: string;
   action?: { label: string; onPress: () => void };
 };
 
@@ -16,4 +19,12 @@ export function showSnackbar(message: SnackbarMessage): void {
 
 export function dismissSnackbar(): void {
   useSnackbarStore.setState({ message: null });
+}
+
+export function showFailure(failure: Pick<SnackbarMessage, 'text' | 'sourceId'>, retry: () => void): void {
+  showSnackbar({ ...failure, isError: true, action: { label: t('common.retry'), onPress: retry } });
+}
+
+export function dismissFailure(sourceId: string): void {
+  if (useSnackbarStore.getState().message?.sourceId === sourceId) dismissSnackbar();
 }

@@ -3,7 +3,7 @@ import type { ZodMiniType } from 'zod/mini';
 
 import type { KeyValueStorage } from '@/services/types';
 
-import { showSnackbar } from './snackbar';
+import { showFailure } from './snackbar';
 
 /** Returns null for a missing, unreadable or corrupt value, so that none of them blocks the launch. */
 export async function readStoredValue<Value>(
@@ -23,11 +23,5 @@ export async function readStoredValue<Value>(
 export function writeStoredValue(storage: KeyValueStorage, key: string, getValue: () => object | null): void {
   const value = getValue();
   const write = value === null ? storage.removeItem(key) : storage.setItem(key, JSON.stringify(value));
-  write.catch(() =>
-    showSnackbar({
-      text: t('errors.notRemembered'),
-      isError: true,
-      action: { label: t('common.retry'), onPress: () => writeStoredValue(storage, key, getValue) },
-    }),
-  );
+  write.catch(() => showFailure({ text: t('errors.notRemembered') }, () => writeStoredValue(storage, key, getValue)));
 }

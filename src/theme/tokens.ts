@@ -5,7 +5,7 @@ const FIXED_COLORS = {
   onHero: '#FFFFFF',
   onHeroSecondary: '#D9E9CC',
   heroControl: '#FFFFFF24',
-  heroAccent: '#B5DD8A',
+  heroAccent: '#BCE292',
   onPlate: '#1C2A1E',
   onPlateSecondary: '#55654F',
   handle: '#28502E',

@@ -1,6 +1,7 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
 
-import { showFailure, useAction } from '@/hooks/useAction';
+import { useAction } from '@/hooks/useAction';
+import { showFailure } from '@/stores/snackbar';
 
 import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
@@ -26,7 +27,7 @@ export function CaptureButton({ icon, label, failureText, sendImage, children }:
 
   function handleFailure(): void {
     setIsCapturing(false);
-    showFailure(failureText, startCapture);
+    showFailure({ text: failureText }, startCapture);
   }
 
   return (
