@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { pressButton, pressCheckbox, pressLastButton, pressTab } from '../support/actions';
 import { buildPlatter, GARDEN_PARTY, OFFICE_LUNCH } from '../support/fixtures';
-import { typeStepperValue } from '../support/flows';
+import { removeListPlatter, typeStepperValue } from '../support/flows';
 import { launchList } from '../support/launchApp';
-import { getButton, getCheckbox, getItemTexts, getTexts } from '../support/queries';
+import { getButton, getCheckbox, getItemNames, getItemTexts, getTexts } from '../support/queries';
 
 /** The list was made for 10 guests (2 bunches, 8 kiwis), and its platter has since been edited. */
 function launchOutdatedList(platterChanges) {
@@ -107,4 +107,13 @@ test('Recalculate keeps the fruit of a deleted platter', async () => {
 
   expect(screen.getByText('The list is up to date')).toBeOnTheScreen();
   expect(getItemTexts('Kiwi')).toEqual(['Kiwi', 'about 90 g each', '8', 'Garden party', 'source removed']);
+});
+
+test('removing a deleted platter from the list takes its fruit off', async () => {
+  await launchList([GARDEN_PARTY, OFFICE_LUNCH], { platters: [OFFICE_LUNCH] });
+
+  await removeListPlatter('Garden party');
+
+  expect(getItemNames()).toEqual(['Red grapes', 'Oranges']);
+  expect(screen.queryByText('source removed')).not.toBeOnTheScreen();
 });

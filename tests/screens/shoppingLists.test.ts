@@ -2,7 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { doubleTapButton, pressButton, pressCheckbox, pressLastButton, pressTab } from '../support/actions';
 import { buildList, buildPlatter, buildPricedShopUnit, GARDEN_PARTY, OFFICE_LUNCH } from '../support/fixtures';
-import { addTextItem, chooseMenuItem, openList, submitName, typeStepperValue } from '../support/flows';
+import {
+  addTextItem,
+  chooseMenuItem,
+  openList,
+  removeListPlatter,
+  submitName,
+  typeStepperValue,
+} from '../support/flows';
 import { launchApp, launchList } from '../support/launchApp';
 import { getButton, getHeading, getItemNames, getItemTexts, getTextGroup, getTexts } from '../support/queries';
 
@@ -142,11 +149,8 @@ describe('the platters of a list', () => {
 
   test('removing a platter takes its fruit off the list', async () => {
     await launchList(PLATTERS);
-    await chooseMenuItem('Weekend shop', 'Platters on this list');
 
-    await pressButton('Remove Garden party');
-    await pressButton('Remove');
-    await pressButton('Close');
+    await removeListPlatter('Garden party');
 
     expect(getItemNames()).toEqual(['Red grapes', 'Oranges']);
     expect(getButton('Red grapes quantity: 1')).toBeOnTheScreen();

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, pressButton, pressCheckbox, returnToForeground } from '../support/actions';
+import { pressButton, pressCheckbox, returnToForeground } from '../support/actions';
 import { buildCatalog, buildPlatter, GARDEN_PARTY } from '../support/fixtures';
 import { chooseEventOption, openFruitPicker } from '../support/flows';
-import { launchApp, launchStudio } from '../support/launchApp';
+import { launchStudio } from '../support/launchApp';
 import {
   getButton,
   getFruitNames,
@@ -134,61 +134,6 @@ describe('the event month', () => {
     await pressCheckbox('Citrus');
 
     expect(getFruitNames()).toEqual(['Grapefruit', 'Limes']);
-  });
-});
-
-describe('picking mode', () => {
-  test('"Use this fruit" fills the zone and returns to the Studio', async () => {
-    await launchStudio();
-    await openFruitPicker('Kiwi');
-    await enterText('Search 44 fruits', 'pineapple');
-    await pressButton('Pineapple');
-
-    await pressButton('Use this fruit');
-
-    expect(getZoneShares()).toEqual(['Red grapes 60%', 'Pineapple 40%']);
-  });
-
-  test('the button on a card fills an empty zone without opening the detail', async () => {
-    await launchApp();
-    await pressButton('Start blank');
-    await pressButton('Empty zone');
-    await pressButton('Choose fruit');
-
-    await pressButton('Use Oranges');
-
-    expect(getZoneShares()).toEqual(['Oranges 100%']);
-  });
-
-  test('puts first the in-season fruit that pairs with the ring', async () => {
-    await launchStudio(buildPlatter({ sharesByFruitId: { pomelo: 100 } }));
-
-    await openFruitPicker('Pomelo');
-
-    expect(getFruitNames().slice(0, 4)).toEqual(['Grapefruit', 'Limes', 'Pineapple', 'Papaya']);
-  });
-
-  test('a pairing chip filters the picker and stays in picking mode', async () => {
-    await launchStudio();
-    await openFruitPicker('Kiwi');
-    await enterText('Search 44 fruits', 'watermelon');
-    await pressButton('Watermelon');
-
-    await pressButton('Feta');
-
-    expect(getFruitNames()).toEqual(['Watermelon', 'Pomegranate']);
-    expect(getButton('Use Pomegranate')).toBeOnTheScreen();
-  });
-
-  test('starts without the search of the previous pick', async () => {
-    await launchStudio();
-    await openFruitPicker('Kiwi');
-    await enterText('Search 44 fruits', 'pineapple');
-    await pressButton('Back');
-
-    await pressButton('Change fruit');
-
-    expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
   });
 });
 

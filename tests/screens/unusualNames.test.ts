@@ -7,6 +7,7 @@ import {
   chooseMenuItem,
   eraseAllData,
   exportBackup,
+  openYourData,
   renamePlatter,
   restoreBackup,
 } from '../support/flows';
@@ -73,9 +74,11 @@ describe.each([
     const { services } = await launchApp({ platters: [platter], url: '/your-data' });
     const text = await exportBackup(services);
     await eraseAllData();
+    await openYourData();
 
     await restoreBackup(services, text);
     await pressButton('Back');
+    await pressTab('My Platters');
 
     expect(getPlatterNames()).toEqual([name]);
   });

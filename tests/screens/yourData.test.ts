@@ -58,6 +58,7 @@ describe('export', () => {
     await openYourData();
     const text = await exportBackup(services);
     await eraseAllData();
+    await openYourData();
 
     await restoreBackup(services, text);
     await pressButton('Back');
@@ -164,7 +165,7 @@ describe('restore', () => {
     [
       'an invalid record',
       editBackup({ platters: [GARDEN_PARTY, buildPlatter({ guestCount: 501 })] }),
-      '“guestCount” is missing or wrong in number 2 of its platters.',
+      '“guestCount” is missing, repeated or wrong in number 2 of its platters.',
     ],
   ])('names the cause for %s', async (_file, text, expectedCause) => {
     await pickBackupFile(services, text);
@@ -210,13 +211,12 @@ describe('"Erase all data"', () => {
     await openYourData();
 
     await eraseAllData();
-    await pressButton('Back');
 
+    expect(getHeading('No platters yet')).toBeOnTheScreen();
+    await pressTab('Settings');
     expect(getButton('Default guests: 10')).toBeOnTheScreen();
     await pressTab('Studio');
     expect(getHeading('What are you serving?')).toBeOnTheScreen();
-    await pressTab('My Platters');
-    expect(getHeading('No platters yet')).toBeOnTheScreen();
     await pressTab('Shopping');
     expect(getHeading('No shopping lists yet')).toBeOnTheScreen();
   });

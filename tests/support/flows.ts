@@ -46,9 +46,9 @@ export async function deletePlatter(name) {
   await pressButton('Delete');
 }
 
-export async function openList(name = 'Weekend shop') {
+export async function openList() {
   await pressTab('Shopping');
-  await pressButton(name);
+  await pressButton('Weekend shop');
 }
 
 export async function addTextItem(name) {
@@ -81,4 +81,11 @@ export async function restoreBackup(services, text) {
 export async function eraseAllData() {
   await pressButton('Erase all data');
   await pressButton('Erase everything');
+}
+
+export async function removeListPlatter(platterName) {
+  await chooseMenuItem('Weekend shop', 'Platters on this list');
+  await pressButton(`Remove ${platterName}`);
+  await pressButton('Remove');
+  await pressButton('Close');
 }
