@@ -1,6 +1,8 @@
 // Enables Fast Refresh in the browser, and on a phone defines `location` as the address of the dev machine.
 import '@expo/metro-runtime';
 
+import { enableScreens } from 'react-native-screens';
+
 import { registerApp } from '@/registerApp';
 
 import { createDevServices } from './createDevServices';
@@ -11,4 +13,6 @@ const SEASON_SERVER_PORT = 8787;
 const seasonApiUrl = process.env.EXPO_PUBLIC_SEASON_API_URL ?? `http://${location.hostname}:${SEASON_SERVER_PORT}`;
 const options = parseDevOptions(`${location.search}&${process.env.EXPO_PUBLIC_DEV_OPTIONS ?? ''}`);
 
+// A phone detaches inactive tabs by default. Without this call the browser lays out and paints them all.
+enableScreens();
 registerApp(createDevServices(seasonApiUrl, options));

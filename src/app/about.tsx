@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PlatterRing } from '@/components/ring/PlatterRing';
@@ -19,7 +19,6 @@ import appConfig from '../../app.json';
 const CREDIT_IDS = ['yields', 'weights', 'seasons', 'estimates'] as const;
 
 export default function AboutScreen(): ReactNode {
-  const { t } = useTranslation();
   const { catalog } = useServices();
 
   return (

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
+import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { NotFoundScreen } from '@/components/shell/NotFoundState';
 import { FruitCluster } from '@/components/shopping/FruitCluster';
@@ -12,17 +12,18 @@ import { MessageState } from '@/components/ui/MessageState';
 import { Screen, ScreenFooter } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { navigateBack, navigateToList } from '@/hooks/navigation';
+import { usePlatter } from '@/hooks/platters';
 import { useAddPlattersToList } from '@/hooks/shoppingLists';
 
 /** The shopping list picker: puts the platters of the link on a new or an existing list. */
 export default function AddToListScreen(): ReactNode {
-  const { t } = useTranslation();
   const params = useLocalSearchParams<{ platterIds?: string }>();
   const addPlatters = useAddPlattersToList();
   const [isNamingList, setIsNamingList] = useState(false);
-  if (!params.platterIds) return <NotFoundScreen subject="platter" />;
+  const platterIds = (params.platterIds ?? '').split(',');
+  const firstPlatterQuery = usePlatter(platterIds[0]);
+  if (firstPlatterQuery.data === null) return <NotFoundScreen subject="platter" />;
 
-  const platterIds = params.platterIds.split(',');
   const count = platterIds.length;
 
   return (

@@ -1,26 +1,28 @@
 import { useLocalSearchParams } from 'expo-router';
+import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PlatterBrowser } from '@/components/platters/PlatterBrowser';
 import { PlatterCard } from '@/components/platters/PlatterCard';
+import { NotFoundScreen } from '@/components/shell/NotFoundState';
 import { NewListSheet } from '@/components/shopping/NewListSheet';
 import { Button } from '@/components/ui/Button';
 import { Screen, ScreenFooter } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { navigateBack } from '@/hooks/navigation';
-import { useAddPlattersToList } from '@/hooks/shoppingLists';
+import { useAddPlattersToList, useShoppingList } from '@/hooks/shoppingLists';
 import { useIdSelection } from '@/hooks/useIdSelection';
 
 /** Chooses platters for the list `listId`, or for a new list when the link has none. */
 export default function ChoosePlattersScreen(): ReactNode {
-  const { t } = useTranslation();
   const { listId } = useLocalSearchParams<{ listId?: string }>();
   const addPlatters = useAddPlattersToList();
   const { selectedIds: platterIds, toggleId } = useIdSelection();
   const [isNamingList, setIsNamingList] = useState(false);
-  const count = platterIds.length;
+  const listQuery = useShoppingList(listId ?? '');
+  if (listId && listQuery.data === null) return <NotFoundScreen subject="list" />;
 
+  const count = platterIds.length;
   const confirmButton = listId ? (
     <Button
       label={t('shopping.addPlatterCount', { count })}

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
+import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { FruitCatalog } from '@/components/fruits/FruitCatalog';
 import { NotFoundScreen } from '@/components/shell/NotFoundState';
@@ -14,7 +14,6 @@ import { navigateBack } from '@/hooks/navigation';
 import { useRuntime } from '@/hooks/runtime';
 
 export default function PickFruitScreen(): ReactNode {
-  const { t } = useTranslation();
   const { zoneId } = useLocalSearchParams<{ zoneId?: string }>();
   const { draftStore } = useRuntime();
   const fruitsById = useFruitsById();

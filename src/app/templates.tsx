@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { TemplateCard } from '@/components/platters/TemplateCard';
@@ -17,7 +17,6 @@ import { useServices } from '@/services/ServicesContext';
 import { SPACING } from '@/theme/tokens';
 
 export default function TemplatesScreen(): ReactNode {
-  const { t } = useTranslation();
   const { catalog } = useServices();
   const { defaultGuestCount, region } = useSettings();
   const month = useCurrentMonth();

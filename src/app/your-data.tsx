@@ -1,6 +1,5 @@
-import { useNavigation } from 'expo-router';
+import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RestoreRow } from '@/components/settings/RestoreRow';
 import { AppText } from '@/components/ui/AppText';
@@ -14,13 +13,11 @@ import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Section } from '@/components/ui/Section';
 import { MAX_BACKUP_SIZE_MB } from '@/domain/backup';
-import { navigateBack } from '@/hooks/navigation';
+import { navigateBack, navigateHome } from '@/hooks/navigation';
 import { useEraseUserData, useExportBackup } from '@/hooks/userData';
 import { showSnackbar } from '@/stores/snackbar';
 
 export default function YourDataScreen(): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const exportBackup = useExportBackup();
   const eraseUserData = useEraseUserData();
   const [isConfirmingErase, setIsConfirmingErase] = useState(false);
@@ -34,8 +31,7 @@ export default function YourDataScreen(): ReactNode {
 
   function finishErase(): void {
     setIsConfirmingErase(false);
-    // New tabs, because the old ones may still show an erased list or a search.
-    navigation.dispatch({ type: 'RESET', payload: { routes: [{ name: '(tabs)' }] } });
+    navigateHome();
     showSnackbar({ text: t('data.erased') });
   }
 

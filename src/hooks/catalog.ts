@@ -5,7 +5,7 @@ import type { CatalogFilter, CatalogMode } from '@/stores/catalogFilters';
 import { navigateToTab } from './navigation';
 import { useDraft, useRuntime } from './runtime';
 import { useCurrentMonth, useDraftMonth } from './today';
-import { useSetZoneFruit } from './zoneEdits';
+import { useSetZoneFruit } from './zones';
 
 /** What the catalog and a fruit's detail need to know about their mode. */
 export type CatalogSession = {

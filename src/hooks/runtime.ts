@@ -1,8 +1,10 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import { useStore, type StoreApi } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import type { Database } from '@/db/database';
+import type { PlatterDesign } from '@/domain/platter';
 import type { Formatters } from '@/i18n/formatters';
 import type { CatalogFilters } from '@/stores/catalogFilters';
 import type { DraftActions, DraftState } from '@/stores/draft';
@@ -38,6 +40,16 @@ export function usePreferences<Selection>(selector: (preferences: Preferences) =
 
 export function useDraft<Selection>(selector: (state: DraftState) => Selection): Selection {
   return useStore(useRuntime().draftStore, selector);
+}
+
+/** For components that are mounted only while a platter is open. An array or object is compared shallowly. */
+export function useOpenDraft<Selection>(selector: (draft: PlatterDesign) => Selection): Selection {
+  return useDraft(
+    useShallow(({ draft }) => {
+      if (!draft) throw new Error('useOpenDraft requires an open draft');
+      return selector(draft);
+    }),
+  );
 }
 
 export function useDraftActions(): DraftActions {

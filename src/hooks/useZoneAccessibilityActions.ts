@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { AccessibilityInfo, type AccessibilityProps } from 'react-native';
 
 import { clampNumber } from '@/domain/numbers';
@@ -6,7 +6,7 @@ import { MIN_SHARE_PCT, TOTAL_SHARE_PCT } from '@/domain/platter';
 import { moveZone } from '@/domain/zones';
 
 import { useRuntime } from './runtime';
-import { useChangeZoneShare } from './zoneEdits';
+import { useChangeZoneShare } from './zones';
 
 const ACTION_NAMES = ['increaseShare', 'decreaseShare', 'moveUp', 'moveDown'] as const;
 
@@ -15,7 +15,6 @@ export function useZoneAccessibilityActions(
   zoneId: string,
   zoneIndex: number,
 ): Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'> {
-  const { t } = useTranslation();
   const { draftStore } = useRuntime();
   const changeShare = useChangeZoneShare(zoneId);
 

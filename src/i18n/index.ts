@@ -1,8 +1,7 @@
 // Hermes has no Intl.PluralRules, which i18next requires.
 import 'intl-pluralrules';
 
-import { use as registerPlugin } from 'i18next';
-import { initReactI18next } from 'react-i18next';
+import { init } from 'i18next';
 
 import { common, errors, occasions, regions, tabs, unitLabels, units } from './en/common';
 import { fruits, shopUnit } from './en/fruits';
@@ -43,7 +42,7 @@ declare module 'i18next' {
 }
 
 export function initializeI18n(): void {
-  registerPlugin(initReactI18next).init({
+  init({
     lng: 'en',
     resources: { en: { translation } },
     initAsync: false,

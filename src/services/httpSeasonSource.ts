@@ -1,4 +1,5 @@
-import axios from 'axios';
+// A named import is evaluated at its first use; the default import would be evaluated at launch.
+import { create as createHttpClient } from 'axios';
 
 import { REFRESH_TIMEOUT_MS, SEASON_OVERRIDES_PATH } from '@/domain/seasonOverrides';
 
@@ -7,8 +8,7 @@ import type { SeasonSource } from './types';
 export function createHttpSeasonSource(baseUrl: string, timeoutMs: number = REFRESH_TIMEOUT_MS): SeasonSource {
   return {
     async fetch() {
-      const response = await axios.get<unknown>(SEASON_OVERRIDES_PATH, {
-        baseURL: baseUrl,
+      const response = await createHttpClient({ baseURL: baseUrl }).get<unknown>(SEASON_OVERRIDES_PATH, {
         // On iOS the `timeout` option restarts whenever data arrives, so it does not limit a slow body.
         // React Native has no AbortSignal.timeout; the Expo runtime installs it.
         signal: AbortSignal.timeout(timeoutMs),

@@ -3,6 +3,8 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { PlatterDesign, Zone } from '@/domain/platter';
 
+import { dismissConfirmation } from './snackbar';
+
 const MAX_UNDO_STEP_COUNT = 100;
 
 type DraftFields = {
@@ -53,6 +55,8 @@ export function hasUnsavedChanges({ draft, baseline }: DraftState): boolean {
 export function createDraftStore(): StoreApi<DraftState> {
   return createStore<DraftState>((set, get) => {
     function replaceDraft(draft: PlatterDesign, history: Pick<DraftFields, 'undoStack' | 'lastUndoGroup'>): void {
+      // A message such as "Saved" describes the draft before this edit.
+      dismissConfirmation();
       const hasSelectedZone = draft.zones.some((zone) => zone.id === get().selectedZoneId);
       set({ draft, ...history, ...(hasSelectedZone ? {} : NO_SELECTION) });
     }

@@ -1,5 +1,4 @@
 import { t } from 'i18next';
-import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
 type SnackbarMessage = {
@@ -14,7 +13,6 @@ export const useSnackbarStore = create<{ message: SnackbarMessage | null }>(() =
 
 export function showSnackbar(message: SnackbarMessage): void {
   useSnackbarStore.setState({ message });
-  AccessibilityInfo.announceForAccessibility(message.text);
 }
 
 export function dismissSnackbar(): void {
@@ -27,4 +25,10 @@ export function showFailure(failure: Pick<SnackbarMessage, 'text' | 'sourceId'>,
 
 export function dismissFailure(sourceId: string): void {
   if (useSnackbarStore.getState().message?.sourceId === sourceId) dismissSnackbar();
+}
+
+/** Leaves an error on screen. */
+export function dismissConfirmation(): void {
+  const { message } = useSnackbarStore.getState();
+  if (message && !message.isError) dismissSnackbar();
 }

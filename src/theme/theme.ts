@@ -21,11 +21,14 @@ export function useColors(): Colors {
 export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (colors: Colors) => Styles,
 ): () => Styles {
-  const stylesByTheme = {
-    light: StyleSheet.create(buildStyles(LIGHT_COLORS)),
-    dark: StyleSheet.create(buildStyles(DARK_COLORS)),
-  };
+  const stylesByTheme: Partial<Record<ThemeName, Styles>> = {};
+
+  function getStyles(themeName: ThemeName): Styles {
+    stylesByTheme[themeName] ??= StyleSheet.create(buildStyles(COLORS_BY_THEME[themeName]));
+    return stylesByTheme[themeName];
+  }
+
   return function useStyles(): Styles {
-    return stylesByTheme[useThemeName()];
+    return getStyles(useThemeName());
   };
 }

@@ -11,6 +11,7 @@ import {
   getHeading,
   getItemNames,
   getPlatterNames,
+  getTabs,
   getTexts,
   getZoneShares,
 } from '../support/queries';
@@ -20,13 +21,7 @@ const PLATTERS = [GARDEN_PARTY, OFFICE_LUNCH];
 test('the tabs are in order', async () => {
   await launchApp();
 
-  expect(screen.getAllByRole('tab').flatMap(getTexts)).toEqual([
-    'Studio',
-    'Fruits',
-    'My Platters',
-    'Shopping',
-    'Settings',
-  ]);
+  expect(getTabs().flatMap(getTexts)).toEqual(['Studio', 'Fruits', 'My Platters', 'Shopping', 'Settings']);
 });
 
 describe('the list', () => {

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AppState, DeviceEventEmitter } from 'react-native';
 
-import { getButton, getCheckbox } from './queries';
+import { getButton, getCheckbox, getTabs } from './queries';
 import { advanceTime, flushUpdates } from './timers';
 
 const RAPID_PRESS_INTERVAL_MS = 50;
@@ -30,7 +30,7 @@ export function pressRadio(name) {
 }
 
 export function pressTab(name) {
-  return pressElement(screen.getByRole('tab', { name }));
+  return pressElement(getTabs({ name })[0]);
 }
 
 /** Presses each element in turn, faster than the double-tap interval. */

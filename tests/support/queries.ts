@@ -27,8 +27,12 @@ function getFirstText(element) {
   return getTexts(element)[0];
 }
 
+export function getTabs(options = {}) {
+  return within(screen.getByTestId('tab-bar')).getAllByRole(/tab|button/, options);
+}
+
 export function getSelectedTabName() {
-  return getFirstText(screen.getByRole('tab', { selected: true }));
+  return getFirstText(getTabs({ selected: true })[0]);
 }
 
 export function getPlatterNames() {

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { FruitCatalog } from '@/components/fruits/FruitCatalog';
 import { Screen } from '@/components/ui/Screen';
@@ -8,7 +8,6 @@ import { useCatalogSession } from '@/hooks/catalog';
 import { useFruitsById } from '@/hooks/fruits';
 
 export default function FruitsScreen(): ReactNode {
-  const { t } = useTranslation();
   const fruitsById = useFruitsById();
   const session = useCatalogSession();
 

@@ -1,6 +1,6 @@
 import { router, useIsFocused } from 'expo-router';
+import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MyPlatters } from '@/components/platters/MyPlatters';
 import { RecoveredDraftNotice } from '@/components/platters/RecoveredDraftNotice';
@@ -15,7 +15,6 @@ import { useBackHandler } from '@/hooks/useBackHandler';
 import { useIdSelection } from '@/hooks/useIdSelection';
 
 export default function MyPlattersScreen(): ReactNode {
-  const { t } = useTranslation();
   const hasPlatters = Boolean(usePlatters().data?.length);
   const [isSelecting, setIsSelecting] = useState(false);
   const { selectedIds, toggleId, clearIds } = useIdSelection();

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppSettings } from '@/components/settings/AppSettings';
 import { PlatterDefaults } from '@/components/settings/PlatterDefaults';
@@ -8,7 +8,6 @@ import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 
 export default function SettingsScreen(): ReactNode {
-  const { t } = useTranslation();
   return (
     <Screen isInTabs>
       <ScreenHeader title={t('tabs.settings')} />

@@ -5,6 +5,6 @@ import { StudioStart } from '@/components/studio/StudioStart';
 import { useDraft } from '@/hooks/runtime';
 
 export default function StudioScreen(): ReactNode {
-  const draft = useDraft((state) => state.draft);
-  return draft ? <StudioEditor key={draft.id} draft={draft} /> : <StudioStart />;
+  const platterId = useDraft((state) => state.draft?.id);
+  return platterId ? <StudioEditor key={platterId} /> : <StudioStart />;
 }

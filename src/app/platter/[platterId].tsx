@@ -8,16 +8,20 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import type { Platter } from '@/domain/platter';
 import { navigateBack, navigateToTab, useOpenPlatter } from '@/hooks/navigation';
 import { usePlatter } from '@/hooks/platters';
+import { useRuntime } from '@/hooks/runtime';
+import { hasUnsavedChanges } from '@/stores/draft';
 
 /** The target of a link to a platter. It opens the platter in the Studio. */
 export default function PlatterLinkScreen(): ReactNode {
   const { platterId } = useLocalSearchParams<{ platterId: string }>();
   const query = usePlatter(platterId);
+  const { draftStore } = useRuntime();
   const openPlatter = useOpenPlatter();
 
   const showPlatter = useEffectEvent((platter: Platter) => {
-    // Leave this screen first: the user may cancel opening the platter to keep unsaved changes.
-    navigateToTab('/studio');
+    const state = draftStore.getState();
+    // Show the unsaved platter that the leave guard is about to ask about.
+    if (hasUnsavedChanges(state) && state.draft?.id !== platter.id) navigateToTab('/studio');
     openPlatter(platter);
   });
   useEffect(() => {

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { FRUIT_CATEGORIES, getFruit } from '@/domain/fruit';
 import { useFruitsById } from '@/hooks/fruits';
@@ -12,7 +12,6 @@ import { Chip, ChipBar } from '../ui/Chip';
 type Props = Omit<CatalogFilter, 'query'> & { month: number; onChange: (changes: Partial<CatalogFilter>) => void };
 
 export function CatalogChips({ isInSeasonOnly, category, pairing, month, onChange }: Props): ReactNode {
-  const { t } = useTranslation();
   const fruitsById = useFruitsById();
   const isCurrentMonth = month === useCurrentMonth();
   const pairingLabel =

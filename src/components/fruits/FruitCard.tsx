@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getFruit, type Fruit } from '@/domain/fruit';
@@ -29,7 +29,6 @@ function findShortestLabel(labels: string[]): string {
 }
 
 export const FruitCard = memo(function FruitCard({ fruit, month, width, onOpen, onPick }: Props): ReactNode {
-  const { t } = useTranslation();
   const fruitsById = useFruitsById();
   const isFruitInSeason = isInSeason(fruit, month);
   const seasonText = t(isFruitInSeason ? 'fruits.inSeason' : 'fruits.outOfSeason');

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
+import { t } from 'i18next';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, type FlatList } from 'react-native';
 
 import type { Fruit } from '@/domain/fruit';
@@ -27,10 +27,10 @@ type Props = { fruits: Fruit[]; session: CatalogSession };
 
 /** The searchable grid of the Fruits tab and of picking mode. */
 export function FruitCatalog({ fruits, session: { mode, zoneId, month, pickFruit } }: Props): ReactNode {
-  const { t } = useTranslation();
   const { region } = useSettings();
   const { columnCount, cellWidth } = useGridLayout();
   const listRef = useRef<FlatList<Fruit>>(null);
+  const scrollOffset = useRef(0);
   const filter = useCatalogFilter(mode);
   const updateFilter = useUpdateCatalogFilter(mode);
 
@@ -39,7 +39,7 @@ export function FruitCatalog({ fruits, session: { mode, zoneId, month, pickFruit
   useAnnouncement(countText);
 
   useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    if (scrollOffset.current > 0) listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filter]);
 
   function openFruit(fruitId: string): void {
@@ -73,8 +73,13 @@ export function FruitCatalog({ fruits, session: { mode, zoneId, month, pickFruit
           key={columnCount}
           ref={listRef}
           data={matchingFruits}
+          // Keyed by position, so that a keystroke updates the cards in view and does not mount new ones.
+          keyExtractor={(_fruit, index) => String(index)}
           numColumns={columnCount}
           columnWrapperStyle={columnCount > 1 && layout.stack}
+          onScroll={({ nativeEvent }) => {
+            scrollOffset.current = nativeEvent.contentOffset.y;
+          }}
           initialNumToRender={INITIAL_ROW_COUNT}
           renderItem={({ item }) => (
             <FruitCard fruit={item} month={month} width={cellWidth} onOpen={openFruit} onPick={pickFruit} />

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getFruit, type Fruit } from '@/domain/fruit';
@@ -60,7 +60,6 @@ function PairingChips({ fruit, session: { mode, zoneId } }: Props): ReactNode {
 }
 
 export function FruitDetail({ fruit, session }: Props): ReactNode {
-  const { t } = useTranslation();
   const { formatWeight } = useFormatters();
   const { isShort } = useLayoutClass();
   const settings = useSettings();

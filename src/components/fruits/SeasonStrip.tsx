@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Fruit } from '@/domain/fruit';
@@ -16,7 +16,6 @@ type Props = { fruit: Fruit; highlightedMonth: number };
 
 /** The twelve months with the season filled in. The sentence below says the same, at any text size. */
 export function SeasonStrip({ fruit, highlightedMonth }: Props): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { region } = useSettings();
 

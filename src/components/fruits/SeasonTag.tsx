@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Fruit } from '@/domain/fruit';
 import { findNextSeasonMonth, isInSeason } from '@/domain/seasons';
@@ -10,7 +10,6 @@ import { Tag } from '../ui/Tag';
 type Props = { fruit: Fruit; month: number };
 
 export function SeasonTag({ fruit, month }: Props): ReactNode {
-  const { t } = useTranslation();
   if (isInSeason(fruit, month)) return <Tag icon="leaf" label={t('fruits.inSeason')} />;
   return <Tag tone="warning" label={t('fruits.backIn', { month: formatMonth(findNextSeasonMonth(fruit, month)) })} />;
 }

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Fruit } from '@/domain/fruit';
 import type { Units } from '@/domain/platter';
@@ -12,7 +12,6 @@ import { ListRow } from '../ui/ListRow';
 type Props = { fruit: Fruit; units: Units };
 
 export function ShopUnitRow({ fruit, units }: Props): ReactNode {
-  const { t } = useTranslation();
   const { formatUnitSize, formatPrices } = useFormatters();
   const [isEditing, setIsEditing] = useState(false);
 

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { UNIT_LABELS, type Fruit } from '@/domain/fruit';
 import type { Units } from '@/domain/platter';
@@ -24,7 +24,6 @@ const EXAMPLE_PRICE_MINOR = 249;
 type Props = { fruit: Fruit; units: Units; onClose: () => void };
 
 export function ShopUnitSheet({ fruit, units, onClose }: Props): ReactNode {
-  const { t } = useTranslation();
   const { locale } = useServices();
   const { region } = useSettings();
   const { formatWeight } = useFormatters();

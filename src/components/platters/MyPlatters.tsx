@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Platter } from '@/domain/platter';
 import { useOpenPlatter } from '@/hooks/navigation';
@@ -15,7 +15,6 @@ import { ConfirmDeletionDialog } from '../ui/Dialog';
 type Deletion = { platter: Platter; listNames: string[] };
 
 function DeletePlatterDialog({ platter, listNames, onClose }: Deletion & { onClose: () => void }): ReactNode {
-  const { t } = useTranslation();
   const deletePlatter = useDeletePlatter();
   const lists = formatList(listNames.map((name) => t('common.quoted', { name })));
 
@@ -37,7 +36,6 @@ type Props = {
 };
 
 export function MyPlatters({ selectedIds, onSelect }: Props): ReactNode {
-  const { t } = useTranslation();
   const openPlatter = useOpenPlatter();
   const toggleFavorite = useToggleFavorite();
   const duplicatePlatter = useDuplicatePlatter();

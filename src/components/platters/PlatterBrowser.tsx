@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EMPTY_PLATTER_FILTER, type Platter } from '@/domain/platter';
 import { usePlatters } from '@/hooks/platters';
@@ -13,7 +13,6 @@ import { QueryBoundary } from '../ui/QueryBoundary';
 type Props = { renderPlatter: (platter: Platter) => ReactElement; isEdgeToEdge?: boolean };
 
 function FilteredPlatters({ renderPlatter, isEdgeToEdge }: Props): ReactNode {
-  const { t } = useTranslation();
   const [filter, setFilter] = useState(EMPTY_PLATTER_FILTER);
   const query = usePlatters(useDeferredValue(filter));
 

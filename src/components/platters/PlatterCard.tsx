@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Platter } from '@/domain/platter';
@@ -27,7 +27,6 @@ type Props = {
 };
 
 export function PlatterCard({ platter, isSelected, onPress, onLongPress, children }: Props): ReactNode {
-  const { t } = useTranslation();
   const { formatDay } = useFormatters();
   const { isNarrow, isSingleColumn } = useLayoutClass();
   const sizeText = describePlatterSize(platter);

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { OCCASIONS, type PlatterFilter } from '@/domain/platter';
 
@@ -9,7 +9,6 @@ import { SearchField } from '../ui/SearchField';
 type Props = { filter: PlatterFilter; onChange: (changes: Partial<PlatterFilter>) => void };
 
 export function PlatterFilters({ filter: { query, occasion, isFavoritesOnly }, onChange }: Props): ReactNode {
-  const { t } = useTranslation();
   return (
     <>
       <SearchField label={t('platters.search')} query={query} onChange={(newQuery) => onChange({ query: newQuery })} />

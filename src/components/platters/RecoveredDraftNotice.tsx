@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { navigateToTab } from '@/hooks/navigation';
@@ -12,7 +12,6 @@ import { Notice } from '../ui/Notice';
 
 /** Outside the Studio a draft has unsaved changes only when it was recovered after the app was closed. */
 export function RecoveredDraftNotice(): ReactNode {
-  const { t } = useTranslation();
   const isFocused = useIsFocused();
   const isVisible = useDraft((state) => isFocused && hasUnsavedChanges(state));
   if (!isVisible) return null;

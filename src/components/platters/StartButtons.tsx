@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useStartPlatter } from '@/hooks/navigation';
 
@@ -9,7 +9,6 @@ import { Button } from '../ui/Button';
 import { MessageState } from '../ui/MessageState';
 
 export function StartButtons(): ReactNode {
-  const { t } = useTranslation();
   const startPlatter = useStartPlatter();
   return (
     <>
@@ -20,7 +19,6 @@ export function StartButtons(): ReactNode {
 }
 
 export function NoPlattersState(): ReactNode {
-  const { t } = useTranslation();
   return (
     <MessageState
       illustration={<UnfinishedRing />}

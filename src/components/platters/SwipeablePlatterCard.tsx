@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { memo, useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -55,7 +55,6 @@ export const SwipeablePlatterCard = memo(function SwipeablePlatterCard({
   onDuplicate,
   onDelete,
 }: Props): ReactNode {
-  const { t } = useTranslation();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isSwiped, setIsSwiped] = useState(false);
   const [isMenuOpen, setIsMenuOpen] = useState(false);

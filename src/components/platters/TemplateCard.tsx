@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Template } from '@/domain/platter';
@@ -20,7 +20,6 @@ const MAX_RING_SIZE = 170;
 type Props = { template: Template; onPress: () => void };
 
 export function TemplateCard({ template, onPress }: Props): ReactNode {
-  const { t } = useTranslation();
   const { cellWidth } = useGridLayout();
   const { isNarrow } = useLayoutClass();
   const fruitsById = useFruitsById();

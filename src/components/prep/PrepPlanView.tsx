@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { renderKitchenSheet } from '@/documents/kitchenSheet';
@@ -63,7 +63,6 @@ function StepSection({ title, amountLabel, rows }: PrepSection): ReactNode {
 }
 
 export function PrepPlanView({ design }: { design: PlatterDesign }): ReactNode {
-  const { t } = useTranslation();
   const { catalog, printHtml } = useServices();
   const context = useDocumentContext();
   const content = buildPrepContent(

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
@@ -11,7 +11,7 @@ import { calculateZoneArcs, FULL_TURN, RING_INNER_RADIUS, type Point } from '@/d
 import { findZoneIndexAtPoint } from '@/domain/ringHitTest';
 import { getFruitIds, getShares, isZoneOutOfSeason } from '@/domain/zones';
 import { useFruitsById } from '@/hooks/fruits';
-import { useDraft, useDraftActions } from '@/hooks/runtime';
+import { useDraft, useDraftActions, useOpenDraft } from '@/hooks/runtime';
 import { useDraftMonth } from '@/hooks/today';
 import { useDividerDrag } from '@/hooks/useDividerDrag';
 import { formatFruitList, formatZoneName } from '@/i18n/phrases';
@@ -27,8 +27,6 @@ import { layout } from '../ui/layout';
 export const RING_MARGIN = 12;
 
 const MIN_SIZE_FOR_FRUIT_NAME = 260;
-
-type Props = { zones: Zone[]; size: number };
 
 /** The bowl has a fixed size, and the zone panel repeats this text at the user's text size. */
 function SelectedZoneLabel({ zone, ringSize }: { zone: Zone; ringSize: number }): ReactNode {
@@ -49,8 +47,8 @@ function SelectedZoneLabel({ zone, ringSize }: { zone: Zone; ringSize: number })
 }
 
 /** The Studio's ring: a tap selects a zone, and the selected zone's handles drag its dividers. */
-export function EditableRing({ zones, size }: Props): ReactNode {
-  const { t } = useTranslation();
+export function EditableRing({ size }: { size: number }): ReactNode {
+  const zones = useOpenDraft((draft) => draft.zones);
   const fruitsById = useFruitsById();
   const month = useDraftMonth();
   const isMotionReduced = useReducedMotion();

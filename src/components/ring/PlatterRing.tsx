@@ -7,12 +7,12 @@ import type { ZoneShare } from '@/domain/platter';
 import { calculateZoneArcs, RING_INNER_RADIUS, type Arc } from '@/domain/ringGeometry';
 import type { RingDetail } from '@/domain/ringLayout';
 import { getShares } from '@/domain/zones';
+import { useHasPainted } from '@/hooks/useHasPainted';
 import { useLoadTracker } from '@/hooks/useLoadTracker';
 import { RADIUS } from '@/theme/tokens';
 
 import { positionSquare } from './RingCanvas';
 import { RingPlate } from './RingPlate';
-import { SettleAnimation } from './SettleAnimation';
 import { ZonePieces } from './ZonePieces';
 import { layout } from '../ui/layout';
 
@@ -23,7 +23,7 @@ type Props = {
   detail?: RingDetail;
   /** Leaves the mint sprig out of the center bowl. */
   hasEmptyBowl?: boolean;
-  /** Animates a zone's pieces when its fruit changes. */
+  /** Fades in the pieces of each new fruit. */
   isAnimated?: boolean;
   /** Called once every bitmap has loaded. */
   onLoad?: () => void;
@@ -36,6 +36,7 @@ function calculateSweepAngle({ startAngle, endAngle }: Arc): number {
 
 /** A platter seen from above. It is decorative: the row or card around it describes the platter. */
 export function PlatterRing({ zones, size, detail = 'thumbnail', hasEmptyBowl, isAnimated, onLoad }: Props): ReactNode {
+  const hasPainted = useHasPainted();
   const arcs = calculateZoneArcs(getShares(zones));
   const filledZoneCount = zones.filter((zone) => zone.fruitId !== null).length;
   const getLoadHandler = useLoadTracker(filledZoneCount + (hasEmptyBowl ? 0 : 1), onLoad);
@@ -43,24 +44,24 @@ export function PlatterRing({ zones, size, detail = 'thumbnail', hasEmptyBowl, i
   return (
     <View aria-hidden style={[styles.ring, { width: size, height: size }]}>
       <RingPlate zones={zones} arcs={arcs} />
-      {zones.map(({ id, fruitId }, index) => {
-        const pieces = fruitId !== null && (
-          <ZonePieces
-            fruitId={fruitId}
-            sweepAngle={calculateSweepAngle(arcs[index])}
-            detail={detail}
-            onLoad={getLoadHandler(index)}
-          />
-        );
-        return (
-          <View
-            key={id ?? index}
-            style={[StyleSheet.absoluteFill, { transform: [{ rotate: `${arcs[index].startAngle}rad` }] }]}
-          >
-            {isAnimated ? <SettleAnimation fruitId={fruitId}>{pieces}</SettleAnimation> : pieces}
-          </View>
-        );
-      })}
+      {hasPainted &&
+        zones.map(
+          ({ id, fruitId }, index) =>
+            fruitId !== null && (
+              <View
+                key={`${id ?? index}:${fruitId}`}
+                style={[StyleSheet.absoluteFill, { transform: [{ rotate: `${arcs[index].startAngle}rad` }] }]}
+              >
+                <ZonePieces
+                  fruitId={fruitId}
+                  sweepAngle={calculateSweepAngle(arcs[index])}
+                  detail={detail}
+                  isAnimated={isAnimated}
+                  onLoad={getLoadHandler(index)}
+                />
+              </View>
+            ),
+        )}
       <View style={styles.bowlShadow}>
         <View style={[layout.fill, layout.centered, styles.bowl, { borderWidth: size / 70 }]}>
           {!hasEmptyBowl && (

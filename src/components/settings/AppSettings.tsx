@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
+import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { usePreferences, useRuntime } from '@/hooks/runtime';
 import { APPEARANCES } from '@/stores/preferences';
@@ -11,7 +11,6 @@ import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 
 export function AppSettings(): ReactNode {
-  const { t } = useTranslation();
   const { preferencesStore } = useRuntime();
   const appearance = usePreferences((preferences) => preferences.appearance);
   const [isChoosingAppearance, setIsChoosingAppearance] = useState(false);

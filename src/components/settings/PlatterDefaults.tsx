@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MAX_GUEST_COUNT, MIN_GUEST_COUNT, UNIT_SYSTEMS } from '@/domain/platter';
 import { useSettings, useUpdateSettings } from '@/hooks/settings';
@@ -13,7 +13,6 @@ import { Stepper } from '../ui/Stepper';
 const GUEST_RANGE = { min: MIN_GUEST_COUNT, max: MAX_GUEST_COUNT };
 
 export function PlatterDefaults(): ReactNode {
-  const { t } = useTranslation();
   const { defaultGuestCount, units } = useSettings();
   const updateSettings = useUpdateSettings();
 

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { REGIONS } from '@/domain/settings';
@@ -16,7 +16,6 @@ import { Section } from '../ui/Section';
 import { SwitchRow } from '../ui/SwitchRow';
 
 function useRefreshStatusLines(): string[] {
-  const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const outcome = usePreferences((preferences) => preferences.seasonRefreshOutcome);
   const lastRefreshedAt = usePreferences((preferences) => preferences.seasonLastRefreshedAt);
@@ -36,7 +35,6 @@ function useRefreshStatusLines(): string[] {
 }
 
 function RefreshRow(): ReactNode {
-  const { t } = useTranslation();
   const colors = useColors();
   const refreshSeasons = useRefreshSeasons();
   const isRefreshing = useIsRefreshingSeasons();
@@ -57,7 +55,6 @@ function RefreshRow(): ReactNode {
 }
 
 export function SeasonSettings(): ReactNode {
-  const { t } = useTranslation();
   const { region } = useSettings();
   const updateSettings = useUpdateSettings();
   const { preferencesStore } = useRuntime();

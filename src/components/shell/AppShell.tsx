@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { FruitsProvider } from '@/hooks/fruits';
 import { usePreferences } from '@/hooks/runtime';
 import { useSeasonRefreshOnLaunch } from '@/hooks/seasonOverrides';
+import { useShoppingListsPrefetch } from '@/hooks/shoppingLists';
 import { TodayProvider } from '@/hooks/today';
 
 import { ThemedRoot } from './ThemedRoot';
@@ -14,6 +15,7 @@ import { OverlayHost } from '../ui/Overlay';
 export function AppShell(): ReactNode {
   const appearance = usePreferences((preferences) => preferences.appearance);
   useSeasonRefreshOnLaunch();
+  useShoppingListsPrefetch();
 
   return (
     <ThemedRoot appearance={appearance}>

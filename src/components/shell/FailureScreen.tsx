@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import type { StartupFailure } from '@/hooks/startup';
@@ -13,7 +13,6 @@ type Props = { failure: StartupFailure | 'crash'; onRetry: () => void };
 
 /** Replaces the whole app, so it depends on neither the database nor the navigator. */
 export function FailureScreen({ failure, onRetry }: Props): ReactNode {
-  const { t } = useTranslation();
   return (
     <ThemedRoot appearance="system">
       <SafeAreaView style={layout.fill}>

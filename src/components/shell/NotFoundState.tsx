@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { navigateHome } from '@/hooks/navigation';
 
@@ -10,7 +10,6 @@ import { Screen } from '../ui/Screen';
 type Props = { subject: 'page' | 'platter' | 'list' | 'fruit' };
 
 export function NotFoundState({ subject }: Props): ReactNode {
-  const { t } = useTranslation();
   return (
     <MessageState icon="compass-outline" title={t(`errors.notFound.${subject}`)} message={t('errors.notFound.message')}>
       <Button label={t('errors.notFound.goHome')} onPress={navigateHome} />

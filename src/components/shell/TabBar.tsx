@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { useDraft, useDraftActions } from '@/hooks/runtime';
 import { createThemedStyles } from '@/theme/theme';
@@ -22,8 +22,10 @@ const TABS = [
 /** Five labels share the screen's width, so they grow less than other text, as in the platforms' own tab bars. */
 const MAX_LABEL_SCALE = 1.2;
 
+/** VoiceOver announces no role for "tab". */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { requestLeave } = useDraftActions();
   const isZonePanelOpen = useDraft((draftState) => draftState.isZonePanelOpen);
@@ -45,14 +47,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   if (isStudioActive && isZonePanelOpen) return null;
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View role="tablist" testID="tab-bar" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ routeName, labelKey, icon }) => {
         const isActive = routeName === activeRoute.name;
         const color = isActive ? 'brand' : 'textSecondary';
         return (
           <Touchable
             key={routeName}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={t(labelKey)}
             aria-selected={isActive}
             onPress={() => handleTabPress(routeName)}

@@ -5,6 +5,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { LayoutClassProvider } from '@/hooks/useLayoutClass';
 import type { Appearance } from '@/stores/preferences';
 import { COLORS_BY_THEME, ThemeContext } from '@/theme/theme';
 
@@ -28,7 +29,7 @@ export function ThemedRoot({ appearance, children }: Props): ReactNode {
     <ThemeContext value={themeName}>
       <StatusBar style={themeName === 'dark' ? 'light' : 'dark'} />
       <GestureHandlerRootView style={{ flex: 1, overflow: 'hidden', backgroundColor }}>
-        {children}
+        <LayoutClassProvider>{children}</LayoutClassProvider>
       </GestureHandlerRootView>
     </ThemeContext>
   );

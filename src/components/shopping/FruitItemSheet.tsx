@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getFruit } from '@/domain/fruit';
 import { calculatePurchaseWeightG, MG_PER_G } from '@/domain/portions';
@@ -25,7 +25,6 @@ type Props = { list: ShoppingList; item: FruitItem; sources: SourceStatus[]; onC
 
 /** Explains a fruit's quantity: its total weight and each platter's part. */
 export function FruitItemSheet({ list: { id: listId, units }, item, sources, onClose }: Props): ReactNode {
-  const { t } = useTranslation();
   const { formatNumber, formatWeight, formatUnitCount, formatUnitSize } = useFormatters();
   const updateItem = useUpdateShoppingItem(listId);
   const fruit = getFruit(useFruitsById(), item.fruitId);

@@ -1,7 +1,6 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Animated, { LinearTransition } from 'react-native-reanimated';
+import { t } from 'i18next';
+import { memo, type ComponentProps, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import type { SourceStatus } from '@/domain/shopping/contributions';
 import { calculateListProgress, setItemChecked } from '@/domain/shopping/items';
@@ -9,15 +8,63 @@ import type { ShoppingItem, ShoppingList } from '@/domain/shopping/shoppingList'
 import { useUpdateShoppingItem } from '@/hooks/shoppingLists';
 import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { playConfirmHaptic } from '@/services/haptics';
-import { MOTION_DURATION_MS, SPACING } from '@/theme/tokens';
 
 import { ItemRow } from './ItemRow';
 import { Button } from '../ui/Button';
 import { CardSegment } from '../ui/Card';
+import { layout } from '../ui/layout';
 import { ListRow } from '../ui/ListRow';
 import { SectionHeading } from '../ui/Section';
+import { SlidingColumn, SlidingRow } from '../ui/SlidingColumn';
 
-const ROW_TRANSITION = LinearTransition.duration(MOTION_DURATION_MS);
+const STATUS_ROW_KEY = 'status';
+const DIVIDING_ROW_KEY = 'dividing';
+
+function getItemRowKey(item: ShoppingItem): string {
+  return `item:${item.id}`;
+}
+
+type SlidingItemProps = ComponentProps<typeof ItemRow> & { isFirst: boolean; isLast: boolean };
+
+const SlidingItem = memo(function SlidingItem({ isFirst, isLast, ...rowProps }: SlidingItemProps): ReactNode {
+  return (
+    <SlidingRow rowKey={getItemRowKey(rowProps.item)}>
+      <CardSegment isFirst={isFirst} isLast={isLast}>
+        <ItemRow {...rowProps} />
+      </CardSegment>
+    </SlidingRow>
+  );
+});
+
+function StatusRow({ status }: { status: 'finished' | 'noItems' }): ReactNode {
+  return (
+    <SlidingRow rowKey={STATUS_ROW_KEY}>
+      <CardSegment isFirst isLast={false}>
+        <ListRow
+          icon={status === 'finished' ? 'checkmark-done' : 'basket-outline'}
+          title={t(`shopping.${status}.title`)}
+          details={t(`shopping.${status}.message`)}
+        />
+      </CardSegment>
+    </SlidingRow>
+  );
+}
+
+type DividingRowProps = { isFirst: boolean; hasCheckedItems: boolean; onAddItem: () => void };
+
+/** Ends the card of open items and heads the card of checked ones. */
+function DividingRow({ isFirst, hasCheckedItems, onAddItem }: DividingRowProps): ReactNode {
+  return (
+    <SlidingRow rowKey={DIVIDING_ROW_KEY}>
+      <View style={layout.stack}>
+        <CardSegment isFirst={isFirst} isLast>
+          <Button variant="plain" icon="add" label={t('shopping.addItem')} onPress={onAddItem} />
+        </CardSegment>
+        {hasCheckedItems && <SectionHeading title={t('shopping.inBasket')} />}
+      </View>
+    </SlidingRow>
+  );
+}
 
 type Props = {
   list: ShoppingList;
@@ -27,7 +74,6 @@ type Props = {
 };
 
 export function ItemList({ list: { id: listId, items, units }, sources, onOpenItem, onAddItem }: Props): ReactNode {
-  const { t } = useTranslation();
   const updateItem = useUpdateShoppingItem(listId);
   const ignoreDoubleTap = useDoubleTapGuard();
   const openItems = items.filter((item) => !item.checked);
@@ -43,51 +89,38 @@ export function ItemList({ list: { id: listId, items, units }, sources, onOpenIt
     });
   }
 
-  function renderRow(item: ShoppingItem, position: { isFirst: boolean; isLast: boolean }): ReactNode {
-    return (
-      <Animated.View key={item.id} layout={ROW_TRANSITION}>
-        <CardSegment {...position}>
-          <ItemRow
-            item={item}
-            units={units}
-            sources={sources}
-            onToggle={toggleItem}
-            onUpdate={updateItem}
-            onOpen={onOpenItem}
-          />
-        </CardSegment>
-      </Animated.View>
-    );
-  }
+  const rowProps = { units, sources, onToggle: toggleItem, onUpdate: updateItem, onOpen: onOpenItem };
+  const rowKeys = [
+    ...(hasStatusRow ? [STATUS_ROW_KEY] : []),
+    ...openItems.map(getItemRowKey),
+    DIVIDING_ROW_KEY,
+    ...checkedItems.map(getItemRowKey),
+  ];
 
   // Both cards are one keyed array, so that a checked row keeps its view and slides from one to the other.
   return (
-    <View>
+    <SlidingColumn rowKeys={rowKeys}>
+      {hasStatusRow && <StatusRow status={isFinished ? 'finished' : 'noItems'} />}
       {[
-        hasStatusRow && (
-          <CardSegment key="status" isFirst isLast={false}>
-            <ListRow
-              icon={isFinished ? 'checkmark-done' : 'basket-outline'}
-              title={t(isFinished ? 'shopping.finished.title' : 'shopping.noItems.title')}
-              details={t(isFinished ? 'shopping.finished.message' : 'shopping.noItems.message')}
-            />
-          </CardSegment>
-        ),
-        ...openItems.map((item, index) => renderRow(item, { isFirst: index === 0 && !hasStatusRow, isLast: false })),
-        <Animated.View key="addItem" layout={ROW_TRANSITION} style={styles.betweenCards}>
-          <CardSegment isFirst={openItems.length === 0 && !hasStatusRow} isLast>
-            <Button variant="plain" icon="add" label={t('shopping.addItem')} onPress={onAddItem} />
-          </CardSegment>
-          {checkedItems.length > 0 && <SectionHeading title={t('shopping.inBasket')} />}
-        </Animated.View>,
-        ...checkedItems.map((item, index) =>
-          renderRow(item, { isFirst: index === 0, isLast: index === checkedItems.length - 1 }),
-        ),
+        ...openItems.map((item, index) => (
+          <SlidingItem key={item.id} item={item} isFirst={index === 0 && !hasStatusRow} isLast={false} {...rowProps} />
+        )),
+        <DividingRow
+          key={DIVIDING_ROW_KEY}
+          isFirst={openItems.length === 0 && !hasStatusRow}
+          hasCheckedItems={checkedItems.length > 0}
+          onAddItem={onAddItem}
+        />,
+        ...checkedItems.map((item, index) => (
+          <SlidingItem
+            key={item.id}
+            item={item}
+            isFirst={index === 0}
+            isLast={index === checkedItems.length - 1}
+            {...rowProps}
+          />
+        )),
       ]}
-    </View>
+    </SlidingColumn>
   );
 }
-
-const styles = StyleSheet.create({
-  betweenCards: { gap: SPACING.md },
-});

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Units } from '@/domain/platter';
@@ -26,7 +26,6 @@ const IMAGE_SIZE = 38;
 
 /** The platters that need the fruit, and the item's status tags. */
 function FruitItemNotes({ item, sources }: { item: FruitItem; sources: SourceStatus[] }): ReactNode {
-  const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const itemPlatterIds = new Set(item.sources.map((source) => source.platterId));
   const itemSources = sources.filter((source) => itemPlatterIds.has(source.platterId));
@@ -63,7 +62,6 @@ type Props = {
 };
 
 export const ItemRow = memo(function ItemRow({ item, units, sources, onToggle, onUpdate, onOpen }: Props): ReactNode {
-  const { t } = useTranslation();
   const { formatUnitSize } = useFormatters();
   const { isNarrow, isSingleColumn } = useLayoutClass();
   const name = formatItemName(item, useFruitsById());

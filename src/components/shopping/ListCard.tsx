@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { findListChange } from '@/domain/shopping/contributions';
@@ -23,7 +23,6 @@ import { Tag } from '../ui/Tag';
 type Props = { listWithPlatters: ListWithPlatters; icon: IconName; onPress: (listId: string) => void };
 
 export const ListCard = memo(function ListCard({ listWithPlatters, icon, onPress }: Props): ReactNode {
-  const { t } = useTranslation();
   const { formatDay } = useFormatters();
   const maxImageCount = useLayoutClass().isNarrow ? 4 : 6;
   const { list } = listWithPlatters;

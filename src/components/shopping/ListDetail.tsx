@@ -1,6 +1,6 @@
 import { useFocusEffect } from 'expo-router';
+import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { recalculateList } from '@/domain/shopping/consolidation';
@@ -25,7 +25,6 @@ import { ScreenScrollView } from '../ui/Screen';
 import { HeaderButton, ScreenHeader } from '../ui/ScreenHeader';
 
 export function ListDetail({ list, platters }: ListWithPlatters): ReactNode {
-  const { t } = useTranslation();
   const updateList = useUpdateShoppingList(list.id);
   const [openItemId, setOpenItemId] = useState<string | null>(null);
   const [isAddingItem, setIsAddingItem] = useState(false);

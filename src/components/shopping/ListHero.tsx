@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
@@ -56,7 +56,6 @@ function ProgressDial({ itemCount, checkedCount, isFinished }: ListProgress): Re
 }
 
 export function ListHero({ list }: { list: ShoppingList }): ReactNode {
-  const { t } = useTranslation();
   const costText = describeListCost(list, useDocumentContext());
   const progress = calculateListProgress(list.items);
   const statusText = progress.isFinished

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { renderListSheet, renderListText } from '@/documents/listDocuments';
 import type { SourceStatus } from '@/domain/shopping/contributions';
@@ -20,7 +20,6 @@ type Props = { list: ShoppingList; sources: SourceStatus[] };
 
 /** The share and menu buttons of an open list, with the sheets behind them. */
 export function ListMenu({ list, sources }: Props): ReactNode {
-  const { t } = useTranslation();
   const { sharing, printHtml } = useServices();
   const context = useDocumentContext();
   const updateList = useUpdateShoppingList(list.id);

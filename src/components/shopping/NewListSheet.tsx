@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ShoppingList } from '@/domain/shopping/shoppingList';
 import { navigateToList } from '@/hooks/navigation';
@@ -12,7 +12,6 @@ import { NameSheet } from '../ui/NameSheet';
 type Props = { platterIds: string[]; onClose: () => void };
 
 export function NewListSheet({ platterIds, onClose }: Props): ReactNode {
-  const { t } = useTranslation();
   const { formatShortDate } = useFormatters();
   const today = useToday();
   const createList = useCreateShoppingList();

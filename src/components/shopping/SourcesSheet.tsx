@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
+import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { removePlatterFromList } from '@/domain/shopping/consolidation';
 import type { SourceStatus } from '@/domain/shopping/contributions';
@@ -18,7 +18,6 @@ type Props = { listId: string; sources: SourceStatus[]; onClose: () => void };
 
 /** Adds platters to a list and removes them from it. */
 export function SourcesSheet({ listId, sources, onClose }: Props): ReactNode {
-  const { t } = useTranslation();
   const updateList = useUpdateShoppingList(listId);
   const [sourceToRemove, setSourceToRemove] = useState<SourceStatus | null>(null);
   const closeDialog = (): void => setSourceToRemove(null);

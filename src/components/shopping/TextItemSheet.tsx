@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { TextItem } from '@/domain/shopping/shoppingList';
 import { addTextItem, removeTextItem, renameTextItem } from '@/domain/shopping/textItems';
@@ -11,7 +11,6 @@ import { NameSheet } from '../ui/NameSheet';
 type Props = { listId: string; onClose: () => void };
 
 export function NewTextItemSheet({ listId, onClose }: Props): ReactNode {
-  const { t } = useTranslation();
   const updateList = useUpdateShoppingList(listId);
   return (
     <NameSheet
@@ -28,7 +27,6 @@ export function NewTextItemSheet({ listId, onClose }: Props): ReactNode {
 }
 
 export function TextItemSheet({ listId, item, onClose }: Props & { item: TextItem }): ReactNode {
-  const { t } = useTranslation();
   const updateList = useUpdateShoppingList(listId);
   return (
     <NameSheet

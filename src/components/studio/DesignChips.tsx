@@ -1,18 +1,19 @@
+import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { OCCASIONS, PORTION_LEVELS, UNIT_SYSTEMS, type PlatterDesign } from '@/domain/platter';
-import { useDraftActions } from '@/hooks/runtime';
+import { OCCASIONS, PORTION_LEVELS, UNIT_SYSTEMS } from '@/domain/platter';
+import { useDraftActions, useOpenDraft } from '@/hooks/runtime';
 import { formatMonth, joinDetails } from '@/i18n/phrases';
 
 import { EventSheet } from './EventSheet';
 import { Chip, ChipBar } from '../ui/Chip';
 import { ChoiceSheet } from '../ui/ChoiceSheet';
 
-type Props = Pick<PlatterDesign, 'occasion' | 'eventMonth' | 'portionPct' | 'units'>;
-
-export function DesignChips({ occasion, eventMonth, portionPct, units }: Props): ReactNode {
-  const { t } = useTranslation();
+export function DesignChips(): ReactNode {
+  const occasion = useOpenDraft((draft) => draft.occasion);
+  const eventMonth = useOpenDraft((draft) => draft.eventMonth);
+  const portionPct = useOpenDraft((draft) => draft.portionPct);
+  const units = useOpenDraft((draft) => draft.units);
   const { editDraft } = useDraftActions();
   const [openSheet, setOpenSheet] = useState<'occasion' | 'event' | 'units' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);

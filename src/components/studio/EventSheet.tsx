@@ -1,12 +1,12 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PORTION_LEVELS } from '@/domain/platter';
 import { calculateServedWeightG } from '@/domain/portions';
 import { MONTHS } from '@/domain/seasons';
 import { useFruitsById } from '@/hooks/fruits';
-import { useDraft, useDraftActions, useFormatters } from '@/hooks/runtime';
+import { useDraftActions, useFormatters, useOpenDraft } from '@/hooks/runtime';
 import { useCurrentMonth } from '@/hooks/today';
 import { formatMonth, formatShortMonth } from '@/i18n/phrases';
 import { SPACING } from '@/theme/tokens';
@@ -20,13 +20,11 @@ import { Section } from '../ui/Section';
 import { Sheet } from '../ui/Sheet';
 
 export function EventSheet({ onClose }: { onClose: () => void }): ReactNode {
-  const { t } = useTranslation();
   const { formatWeight } = useFormatters();
   const fruitsById = useFruitsById();
   const currentMonth = useCurrentMonth();
   const { editDraft } = useDraftActions();
-  const draft = useDraft((state) => state.draft);
-  if (!draft) return null;
+  const draft = useOpenDraft((openDraft) => openDraft);
 
   const comingMonths = [...MONTHS.slice(currentMonth), ...MONTHS.slice(0, currentMonth - 1)];
   const selectedMonth = draft.eventMonth ?? currentMonth;

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { findZoneProblem } from '@/domain/designs';
 import { useSaveDraft } from '@/hooks/platters';
@@ -11,7 +11,6 @@ import { Dialog } from '../ui/Dialog';
 import { Notice } from '../ui/Notice';
 
 export function LeaveGuardDialog(): ReactNode {
-  const { t } = useTranslation();
   const saveDraft = useSaveDraft();
   const { discardChanges, confirmLeave, cancelLeave } = useDraftActions();
   const draft = useDraft((state) => (state.pendingLeave ? state.draft : null));

@@ -1,11 +1,10 @@
-import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 
-import type { PlatterDesign } from '@/domain/platter';
 import { calculatePlatterCost, dividePrices } from '@/domain/prices';
 import { calculateSurplusWeightG } from '@/domain/surplus';
 import { useFruitsById } from '@/hooks/fruits';
-import { useFormatters } from '@/hooks/runtime';
+import { useFormatters, useOpenDraft } from '@/hooks/runtime';
 import { useCanTrim } from '@/hooks/useCanTrim';
 import { describeUnpricedFruit } from '@/i18n/phrases';
 
@@ -15,8 +14,9 @@ import { RowCard } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 
 /** The surplus and, once a fruit has a price, the cost. */
-export function PlatterSummary({ draft }: { draft: PlatterDesign }): ReactNode {
-  const { t } = useTranslation();
+export function PlatterSummary(): ReactNode {
+  // Deferred, because this card is usually out of view while the ring and the guest count are edited.
+  const draft = useDeferredValue(useOpenDraft((openDraft) => openDraft));
   const { formatWeight, formatPrices } = useFormatters();
   const fruitsById = useFruitsById();
   const canTrim = useCanTrim(draft);

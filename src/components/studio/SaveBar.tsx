@@ -1,15 +1,15 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { findZoneProblem } from '@/domain/designs';
-import { MAX_ZONE_COUNT, TOTAL_SHARE_PCT, type Platter, type Zone } from '@/domain/platter';
+import { MAX_ZONE_COUNT, TOTAL_SHARE_PCT, type Platter } from '@/domain/platter';
 import { balanceZones, sumShares } from '@/domain/zones';
 import { navigateToListPicker } from '@/hooks/navigation';
 import { useSaveDraft } from '@/hooks/platters';
-import { useDraftActions } from '@/hooks/runtime';
+import { useDraftActions, useOpenDraft } from '@/hooks/runtime';
 import { useLayoutClass } from '@/hooks/useLayoutClass';
-import { useAddZone } from '@/hooks/zoneEdits';
+import { useAddZone } from '@/hooks/zones';
 import { describeZoneProblem } from '@/i18n/phrases';
 import { showSnackbar } from '@/stores/snackbar';
 import { createThemedStyles } from '@/theme/theme';
@@ -20,8 +20,8 @@ import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 
-export function SaveBar({ zones }: { zones: Zone[] }): ReactNode {
-  const { t } = useTranslation();
+export function SaveBar(): ReactNode {
+  const zones = useOpenDraft((draft) => draft.zones);
   const styles = useStyles();
   const { isNarrow, isSingleColumn } = useLayoutClass();
   const { editZones } = useDraftActions();

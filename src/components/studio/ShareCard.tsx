@@ -1,12 +1,12 @@
+import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PixelRatio, StyleSheet, View, type TextProps } from 'react-native';
 
 import { PLATE_COLORS } from '@/catalog/plateColors';
 import { getFruit } from '@/domain/fruit';
-import type { PlatterDesign } from '@/domain/platter';
 import { sumSharesByFruitId } from '@/domain/zones';
 import { useFruitsById } from '@/hooks/fruits';
+import { useOpenDraft } from '@/hooks/runtime';
 import { useLoadTracker } from '@/hooks/useLoadTracker';
 import { describeEvent } from '@/i18n/phrases';
 import { RADIUS, type ColorName } from '@/theme/tokens';
@@ -36,13 +36,12 @@ function CardText({
   );
 }
 
-type Props = { design: PlatterDesign; onLoad: () => void };
+type Props = { onLoad: () => void };
 
 /** The picture that "Share image" exports. It shows the design as it was when the card was mounted. */
-export function ShareCard({ design: initialDesign, onLoad }: Props): ReactNode {
-  const { t } = useTranslation();
+export function ShareCard({ onLoad }: Props): ReactNode {
   const fruitsById = useFruitsById();
-  const [design] = useState(initialDesign);
+  const [design] = useState(useOpenDraft((draft) => draft));
   const legend = [...sumSharesByFruitId(design.zones)];
   const getLoadHandler = useLoadTracker(legend.length + 1, onLoad);
 

@@ -1,18 +1,16 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { buildFileName } from '@/domain/names';
-import { useDraft } from '@/hooks/runtime';
+import { useOpenDraft } from '@/hooks/runtime';
 import { useServices } from '@/services/ServicesContext';
 
 import { ShareCard } from './ShareCard';
 import { CaptureButton } from '../ui/CaptureButton';
 
 export function ShareImageButton(): ReactNode {
-  const { t } = useTranslation();
   const { sharing } = useServices();
-  const draft = useDraft((state) => state.draft);
-  if (!draft) return null;
+  const name = useOpenDraft((draft) => draft.name);
 
   return (
     <CaptureButton
@@ -20,10 +18,10 @@ export function ShareImageButton(): ReactNode {
       label={t('studio.shareImage')}
       failureText={t('studio.shareFailed')}
       sendImage={(content) =>
-        sharing.shareFile({ fileName: buildFileName(draft.name, 'png'), format: 'png', content, encoding: 'base64' })
+        sharing.shareFile({ fileName: buildFileName(name, 'png'), format: 'png', content, encoding: 'base64' })
       }
     >
-      {(onLoad) => <ShareCard design={draft} onLoad={onLoad} />}
+      {(onLoad) => <ShareCard onLoad={onLoad} />}
     </CaptureButton>
   );
 }

@@ -1,11 +1,10 @@
 import { useIsFocused } from 'expo-router';
+import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import type { PlatterDesign } from '@/domain/platter';
 import { sumShares } from '@/domain/zones';
 import { navigateHome } from '@/hooks/navigation';
-import { useDraft, useDraftActions } from '@/hooks/runtime';
+import { useDraft, useDraftActions, useOpenDraft } from '@/hooks/runtime';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useLayoutClass } from '@/hooks/useLayoutClass';
@@ -18,42 +17,23 @@ import { ZoneList } from './ZoneList';
 import { ZonePanel } from './ZonePanel';
 import { Screen } from '../ui/Screen';
 
-export function StudioEditor({ draft }: { draft: PlatterDesign }): ReactNode {
-  const { t } = useTranslation();
+/** Each part subscribes to the fields of the draft that it shows, so an edit renders only what it changes. */
+export function StudioEditor(): ReactNode {
   const { isShort } = useLayoutClass();
   const { closeZonePanel, requestLeave } = useDraftActions();
   const panelZoneId = useDraft((state) => (state.isZonePanelOpen ? state.selectedZoneId : null));
+  const totalPct = useOpenDraft((draft) => sumShares(draft.zones));
   const [swapZoneId, setSwapZoneId] = useState<string | null>(null);
-  const panelZone = draft.zones.find((zone) => zone.id === panelZoneId);
-  const swapZone = draft.zones.find((zone) => zone.id === swapZoneId);
 
-  useAnnouncement(t('studio.total', { totalPct: sumShares(draft.zones) }));
-  useBackHandler(() => (panelZone ? closeZonePanel() : requestLeave(navigateHome)), useIsFocused());
+  useAnnouncement(t('studio.total', { totalPct }));
+  useBackHandler(() => (panelZoneId ? closeZonePanel() : requestLeave(navigateHome)), useIsFocused());
 
   return (
-    <Screen
-      isInTabs
-      footer={
-        panelZone ? (
-          <ZonePanel draft={draft} zone={panelZone} onSwap={setSwapZoneId} />
-        ) : (
-          <SaveBar zones={draft.zones} />
-        )
-      }
-    >
-      <StudioHeader name={draft.name} />
-      {!(panelZone && isShort) && (
-        <DesignChips
-          occasion={draft.occasion}
-          eventMonth={draft.eventMonth}
-          portionPct={draft.portionPct}
-          units={draft.units}
-        />
-      )}
-      <ZoneList draft={draft} onSwap={setSwapZoneId} />
-      {swapZone?.fruitId && (
-        <SwapSheet draft={draft} zoneId={swapZone.id} fruitId={swapZone.fruitId} onClose={() => setSwapZoneId(null)} />
-      )}
+    <Screen isInTabs footer={panelZoneId ? <ZonePanel zoneId={panelZoneId} onSwap={setSwapZoneId} /> : <SaveBar />}>
+      <StudioHeader />
+      {!(panelZoneId && isShort) && <DesignChips />}
+      <ZoneList onSwap={setSwapZoneId} />
+      {swapZoneId && <SwapSheet zoneId={swapZoneId} onClose={() => setSwapZoneId(null)} />}
     </Screen>
   );
 }

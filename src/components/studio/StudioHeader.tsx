@@ -1,7 +1,7 @@
+import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useDraft, useDraftActions } from '@/hooks/runtime';
+import { useDraft, useDraftActions, useOpenDraft } from '@/hooks/runtime';
 
 import { ShareImageButton } from './ShareImageButton';
 import { AppText, MAX_TITLE_SCALE } from '../ui/AppText';
@@ -12,8 +12,8 @@ import { NameSheet } from '../ui/NameSheet';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { Touchable } from '../ui/Touchable';
 
-export function StudioHeader({ name }: { name: string }): ReactNode {
-  const { t } = useTranslation();
+export function StudioHeader(): ReactNode {
+  const name = useOpenDraft((draft) => draft.name);
   const { editDraft, undoEdit } = useDraftActions();
   const canUndo = useDraft((state) => state.undoStack.length > 0);
   const [isRenaming, setIsRenaming] = useState(false);

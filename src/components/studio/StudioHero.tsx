@@ -1,11 +1,11 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MAX_GUEST_COUNT, MIN_GUEST_COUNT, type PlatterDesign } from '@/domain/platter';
+import { MAX_GUEST_COUNT, MIN_GUEST_COUNT } from '@/domain/platter';
 import { calculateServedWeightG } from '@/domain/portions';
 import { useFruitsById } from '@/hooks/fruits';
-import { useDraft, useDraftActions, useFormatters } from '@/hooks/runtime';
+import { useDraft, useDraftActions, useFormatters, useOpenDraft } from '@/hooks/runtime';
 import { useLayoutClass } from '@/hooks/useLayoutClass';
 import { joinDetails } from '@/i18n/phrases';
 import { createThemedStyles } from '@/theme/theme';
@@ -21,8 +21,8 @@ import { Touchable } from '../ui/Touchable';
 
 export const GUEST_ROW_HEIGHT = 64;
 
-function GuestStepper({ guestCount }: { guestCount: number }): ReactNode {
-  const { t } = useTranslation();
+function GuestStepper(): ReactNode {
+  const guestCount = useOpenDraft((draft) => draft.guestCount);
   const { editDraft } = useDraftActions();
   return (
     <Stepper
@@ -37,8 +37,8 @@ function GuestStepper({ guestCount }: { guestCount: number }): ReactNode {
   );
 }
 
-function ServedWeight({ draft, showsPerGuest }: { draft: PlatterDesign; showsPerGuest?: boolean }): ReactNode {
-  const { t } = useTranslation();
+function ServedWeight({ showsPerGuest }: { showsPerGuest?: boolean }): ReactNode {
+  const draft = useOpenDraft((openDraft) => openDraft);
   const styles = useStyles();
   const { formatWeight } = useFormatters();
   const { isSingleColumn } = useLayoutClass();
@@ -57,39 +57,33 @@ function ServedWeight({ draft, showsPerGuest }: { draft: PlatterDesign; showsPer
   );
 }
 
-export function StudioHero({ draft, ringSize }: { draft: PlatterDesign; ringSize: number }): ReactNode {
+export function StudioHero({ ringSize }: { ringSize: number }): ReactNode {
   const styles = useStyles();
   const isZonePanelOpen = useDraft((state) => state.isZonePanelOpen);
   return (
     <HeroCard style={styles.hero}>
-      <EditableRing zones={draft.zones} size={ringSize} />
+      <EditableRing size={ringSize} />
       <View style={[layout.spreadRow, styles.summary, isZonePanelOpen && styles.underPanel]}>
-        <ServedWeight draft={draft} showsPerGuest />
-        <GuestStepper guestCount={draft.guestCount} />
+        <ServedWeight showsPerGuest />
+        <GuestStepper />
       </View>
     </HeroCard>
   );
 }
 
 /** Covers the top of the list once the large ring has scrolled away. */
-export function CompactStudioHero({
-  draft,
-  onRingPress,
-}: {
-  draft: PlatterDesign;
-  onRingPress: () => void;
-}): ReactNode {
-  const { t } = useTranslation();
+export function CompactStudioHero({ onRingPress }: { onRingPress: () => void }): ReactNode {
+  const zones = useOpenDraft((draft) => draft.zones);
   const styles = useStyles();
   const { isNarrow, isShort } = useLayoutClass();
   return (
     <View style={styles.pinned}>
       <HeroCard style={[layout.tightRow, styles.compactHero]}>
         <Touchable aria-label={t('studio.showRing')} onPress={onRingPress}>
-          <PlatterRing zones={draft.zones} size={isShort ? 56 : 68} />
+          <PlatterRing zones={zones} size={isShort ? 56 : 68} />
         </Touchable>
-        {!isNarrow && <ServedWeight draft={draft} />}
-        <GuestStepper guestCount={draft.guestCount} />
+        {!isNarrow && <ServedWeight />}
+        <GuestStepper />
       </HeroCard>
     </View>
   );

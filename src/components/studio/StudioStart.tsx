@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useOpenPlatter } from '@/hooks/navigation';
 import { usePlatters } from '@/hooks/platters';
@@ -18,7 +18,6 @@ const RECENT_PLATTER_COUNT = 3;
 
 /** The Studio with no platter open. */
 export function StudioStart(): ReactNode {
-  const { t } = useTranslation();
   const plattersQuery = usePlatters();
   const openPlatter = useOpenPlatter();
 

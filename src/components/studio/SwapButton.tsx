@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '@/theme/theme';
@@ -14,7 +14,6 @@ type Props = { fruitName: string; onPress: () => void };
 
 /** The out-of-season badge of a zone row, which is also its Swap action. */
 export function SwapButton({ fruitName, onPress }: Props): ReactNode {
-  const { t } = useTranslation();
   return (
     <Touchable aria-label={t('swap.title', { name: fruitName })} onPress={onPress} style={layout.centered}>
       <View style={useStyles().pill}>

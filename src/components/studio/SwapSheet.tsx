@@ -1,18 +1,17 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { getFruit, type Fruit } from '@/domain/fruit';
-import type { PlatterDesign } from '@/domain/platter';
+import { type Fruit } from '@/domain/fruit';
 import { calculatePurchaseQuantities } from '@/domain/portions';
 import { findSwapSuggestions } from '@/domain/swaps';
 import { getFruitIds, updateZone } from '@/domain/zones';
 import { useFruitsById } from '@/hooks/fruits';
 import { useOpenFruitPicker } from '@/hooks/navigation';
-import { useFormatters } from '@/hooks/runtime';
+import { useFormatters, useOpenDraft } from '@/hooks/runtime';
 import { useSettings } from '@/hooks/settings';
 import { useDraftMonth } from '@/hooks/today';
 import { useLayoutClass } from '@/hooks/useLayoutClass';
-import { useSetZoneFruit } from '@/hooks/zoneEdits';
+import { useSetZoneFruit, useZoneFruit } from '@/hooks/zones';
 import { describeAvailability, formatInlineName, formatMonth } from '@/i18n/phrases';
 
 import { FruitTile } from '../fruits/FruitImage';
@@ -23,10 +22,11 @@ import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
 
-type Props = { draft: PlatterDesign; zoneId: string; fruitId: string; onClose: () => void };
+type Props = { zoneId: string; onClose: () => void };
 
-export function SwapSheet({ draft, zoneId, fruitId, onClose }: Props): ReactNode {
-  const { t } = useTranslation();
+export function SwapSheet({ zoneId, onClose }: Props): ReactNode {
+  const draft = useOpenDraft((openDraft) => openDraft);
+  const fruit = useZoneFruit(zoneId);
   const { formatUnitCount } = useFormatters();
   const { isNarrow } = useLayoutClass();
   const { region } = useSettings();
@@ -34,8 +34,8 @@ export function SwapSheet({ draft, zoneId, fruitId, onClose }: Props): ReactNode
   const month = useDraftMonth();
   const setZoneFruit = useSetZoneFruit();
   const openFruitPicker = useOpenFruitPicker();
+  if (!fruit) return null;
 
-  const fruit = getFruit(fruitsById, fruitId);
   const name = formatInlineName(fruit);
   const ringFruitIds = getFruitIds(draft.zones);
   const suggestions = findSwapSuggestions(fruit, { fruitsById, month, ringFruitIds });
@@ -61,7 +61,7 @@ export function SwapSheet({ draft, zoneId, fruitId, onClose }: Props): ReactNode
     <Sheet
       title={t('swap.title', { name })}
       subtitle={describeAvailability(fruit)}
-      leading={<FruitTile fruitId={fruitId} size={54} />}
+      leading={<FruitTile fruitId={fruit.id} size={54} />}
       onClose={onClose}
       footer={
         <ButtonRow>

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getFruit } from '@/domain/fruit';
@@ -52,7 +52,6 @@ function MixPreview({ design, caption }: { design: PlatterDesign; caption: strin
 type Props = { draft: PlatterDesign; onClose: () => void };
 
 export function TrimSheet({ draft, onClose }: Props): ReactNode {
-  const { t } = useTranslation();
   const fruitsById = useFruitsById();
   const { editZones } = useDraftActions();
   const { selectedIds: keptFruitIds, toggleId: toggleKeptFruit } = useIdSelection();

@@ -1,6 +1,6 @@
+import { t } from 'i18next';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View, type FlatList } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type FlatList, type LayoutChangeEvent } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import {
   useAnimatedReaction,
@@ -12,11 +12,10 @@ import ReorderableList from 'react-native-reorderable-list';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { clampNumber } from '@/domain/numbers';
-import { MAX_ZONE_COUNT, type PlatterDesign } from '@/domain/platter';
-import { calculatePurchaseQuantities } from '@/domain/portions';
+import { MAX_ZONE_COUNT } from '@/domain/platter';
 import { moveZone } from '@/domain/zones';
-import { useFruitsById } from '@/hooks/fruits';
-import { useDraft, useDraftActions } from '@/hooks/runtime';
+import { useDraft, useDraftActions, useOpenDraft } from '@/hooks/runtime';
+import { useHasPainted } from '@/hooks/useHasPainted';
 import { SPACING } from '@/theme/tokens';
 
 import { SeasonNotice } from './SeasonNotice';
@@ -28,6 +27,8 @@ import { layout } from '../ui/layout';
 import { useScreenContentStyle } from '../ui/screenContent';
 import { SectionHeading } from '../ui/Section';
 
+/** The rows that can be in view under the ring. */
+const FIRST_FRAME_ROW_COUNT = 2;
 const MIN_RING_SIZE = 150;
 const MAX_RING_SIZE = 400;
 
@@ -38,11 +39,10 @@ function calculateRingSize(width: number, height: number, isZonePanelOpen: boole
   return clampNumber(Math.min(availableWidth, availableHeight) - 2 * RING_MARGIN, MIN_RING_SIZE, MAX_RING_SIZE);
 }
 
-type Props = { draft: PlatterDesign; onSwap: (zoneId: string) => void };
+type Props = { onSwap: (zoneId: string) => void };
 
 /** The Studio's scrolling content: the ring, then one reorderable row for each zone with its quantity. */
-export function ZoneList({ draft, onSwap }: Props): ReactNode {
-  const { t } = useTranslation();
+export function ZoneList({ onSwap }: Props): ReactNode {
   const { width } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const { editZones } = useDraftActions();
@@ -51,8 +51,8 @@ export function ZoneList({ draft, onSwap }: Props): ReactNode {
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [isRingScrolledAway, setIsRingScrolledAway] = useState(false);
 
-  const { zones, units } = draft;
-  const quantities = calculatePurchaseQuantities([draft], useFruitsById());
+  const hasPainted = useHasPainted();
+  const zoneIds = useOpenDraft((draft) => draft.zones.map((zone) => zone.id));
   const ringSize = calculateRingSize(width, viewportHeight, isZonePanelOpen);
 
   const isListTouched = useSharedValue(false);
@@ -70,51 +70,47 @@ export function ZoneList({ draft, onSwap }: Props): ReactNode {
     },
   );
 
+  function handleLayout({
+    nativeEvent: {
+      layout: { height },
+    },
+  }: LayoutChangeEvent): void {
+    // A hidden screen reports a height of 0.
+    if (height > 0) setViewportHeight(height);
+  }
+
   useEffect(() => {
     if (isZonePanelOpen) listRef.current?.scrollToOffset({ offset: 0, animated: !isMotionReduced });
   }, [isZonePanelOpen, isMotionReduced]);
 
   return (
-    <View style={layout.fill} onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}>
+    <View style={layout.fill} onLayout={handleLayout}>
       <ReorderableList
         ref={listRef}
-        data={zones}
-        keyExtractor={(zone) => zone.id}
+        data={hasPainted ? zoneIds : zoneIds.slice(0, FIRST_FRAME_ROW_COUNT)}
+        keyExtractor={(zoneId) => zoneId}
         initialNumToRender={MAX_ZONE_COUNT}
-        renderItem={({ item: zone, index }) => {
-          const isFirstZoneOfFruit = zones.findIndex((other) => other.fruitId === zone.fruitId) === index;
-          const quantity = isFirstZoneOfFruit ? quantities.find(({ fruitId }) => fruitId === zone.fruitId) : undefined;
-          return (
-            <ZoneRow
-              zone={zone}
-              index={index}
-              units={units}
-              purchaseWeightG={quantity?.purchaseWeightG}
-              purchaseUnits={quantity?.purchaseUnits}
-              isListTouched={isListTouched}
-              onSwap={onSwap}
-            />
-          );
-        }}
+        renderItem={({ item: zoneId, index }) => (
+          <ZoneRow zoneId={zoneId} index={index} isListTouched={isListTouched} onSwap={onSwap} />
+        )}
         ListHeaderComponent={
           <View style={layout.stack}>
-            <StudioHero draft={draft} ringSize={ringSize} />
-            <SeasonNotice zones={zones} />
+            <StudioHero ringSize={ringSize} />
+            <SeasonNotice />
             <SectionHeading
               title={t('studio.whatToBuy')}
-              note={t('studio.zoneCount', { count: zones.length, max: MAX_ZONE_COUNT })}
+              note={t('studio.zoneCount', { count: zoneIds.length, max: MAX_ZONE_COUNT })}
             />
           </View>
         }
-        ListFooterComponent={<ZoneListFooter draft={draft} />}
-        onReorder={({ from, to }) => editZones((currentZones) => moveZone(currentZones, from, to))}
+        ListFooterComponent={hasPainted ? <ZoneListFooter /> : null}
+        onReorder={({ from, to }) => editZones((zones) => moveZone(zones, from, to))}
         panGesture={reorderGesture}
         onScroll={handleScroll}
         contentContainerStyle={[useScreenContentStyle(), styles.joinedRows]}
       />
       {isRingScrolledAway && (
         <CompactStudioHero
-          draft={draft}
           onRingPress={() => listRef.current?.scrollToOffset({ offset: 0, animated: !isMotionReduced })}
         />
       )}

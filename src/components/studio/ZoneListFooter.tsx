@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { findZoneProblem } from '@/domain/designs';
-import { MAX_ZONE_COUNT, type PlatterDesign } from '@/domain/platter';
+import { MAX_ZONE_COUNT } from '@/domain/platter';
 import { splitZonesEvenly } from '@/domain/zones';
 import { navigateToListPicker } from '@/hooks/navigation';
 import { useSaveDraft } from '@/hooks/platters';
-import { useDraft, useDraftActions } from '@/hooks/runtime';
-import { useAddZone } from '@/hooks/zoneEdits';
+import { useDraft, useDraftActions, useOpenDraft } from '@/hooks/runtime';
+import { useAddZone } from '@/hooks/zones';
 import { hasUnsavedChanges } from '@/stores/draft';
 
 import { PlatterSummary } from './PlatterSummary';
@@ -18,8 +18,8 @@ import { CardSegment, RowCard } from '../ui/Card';
 import { layout } from '../ui/layout';
 import { ListRow } from '../ui/ListRow';
 
-function ZoneButtons({ zoneCount }: { zoneCount: number }): ReactNode {
-  const { t } = useTranslation();
+function ZoneButtons(): ReactNode {
+  const zoneCount = useOpenDraft((draft) => draft.zones.length);
   const { editZones } = useDraftActions();
   const addZone = useAddZone();
   return (
@@ -46,8 +46,9 @@ function ZoneButtons({ zoneCount }: { zoneCount: number }): ReactNode {
   );
 }
 
-function NextSteps({ platterId, isValid }: { platterId: string; isValid: boolean }): ReactNode {
-  const { t } = useTranslation();
+function NextSteps(): ReactNode {
+  const platterId = useOpenDraft((draft) => draft.id);
+  const isValid = useOpenDraft((draft) => findZoneProblem(draft.zones) === null);
   const saveDraft = useSaveDraft();
   const needsSave = useDraft((state) => !state.isStored || hasUnsavedChanges(state));
   const openListPicker = (): void => navigateToListPicker([platterId]);
@@ -74,12 +75,13 @@ function NextSteps({ platterId, isValid }: { platterId: string; isValid: boolean
   );
 }
 
-export function ZoneListFooter({ draft }: { draft: PlatterDesign }): ReactNode {
+export function ZoneListFooter(): ReactNode {
+  const hasFruit = useOpenDraft((draft) => draft.zones.some((zone) => zone.fruitId !== null));
   return (
     <View style={layout.stack}>
-      <ZoneButtons zoneCount={draft.zones.length} />
-      {draft.zones.some((zone) => zone.fruitId !== null) && <PlatterSummary draft={draft} />}
-      <NextSteps platterId={draft.id} isValid={findZoneProblem(draft.zones) === null} />
+      <ZoneButtons />
+      {hasFruit && <PlatterSummary />}
+      <NextSteps />
     </View>
   );
 }

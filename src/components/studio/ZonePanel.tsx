@@ -1,19 +1,17 @@
+import { t } from 'i18next';
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getFruit } from '@/domain/fruit';
-import { MIN_SHARE_PCT, TOTAL_SHARE_PCT, type PlatterDesign, type Zone } from '@/domain/platter';
-import { calculatePurchaseQuantities } from '@/domain/portions';
-import { sumShares, isZoneOutOfSeason, removeZone } from '@/domain/zones';
-import { useFruitsById } from '@/hooks/fruits';
+import type { Fruit } from '@/domain/fruit';
+import { MIN_SHARE_PCT, TOTAL_SHARE_PCT } from '@/domain/platter';
+import { isInSeason } from '@/domain/seasons';
+import { sumShares, removeZone } from '@/domain/zones';
 import { useOpenFruitPicker } from '@/hooks/navigation';
-import { useDraftActions, useFormatters } from '@/hooks/runtime';
+import { useDraftActions, useFormatters, useOpenDraft } from '@/hooks/runtime';
 import { useDraftMonth } from '@/hooks/today';
 import { useLayoutClass } from '@/hooks/useLayoutClass';
-import { useChangeZoneShare } from '@/hooks/zoneEdits';
-import { formatZoneName } from '@/i18n/phrases';
-import { dismissSnackbar } from '@/stores/snackbar';
+import { useChangeZoneShare, useFruitQuantity, useZoneFruit, useZoneSharePct } from '@/hooks/zones';
+import { dismissConfirmation } from '@/stores/snackbar';
 import { SPACING } from '@/theme/tokens';
 
 import { FruitTile } from '../fruits/FruitImage';
@@ -26,82 +24,102 @@ import { SheetSurface } from '../ui/SheetSurface';
 import { Stats } from '../ui/Stats';
 import { Stepper } from '../ui/Stepper';
 
-function FruitQuantity({ draft, fruitId }: { draft: PlatterDesign; fruitId: string }): ReactNode {
-  const { t } = useTranslation();
+function FruitQuantity({ fruit }: { fruit: Fruit }): ReactNode {
   const { formatWeight, formatUnitCount } = useFormatters();
-  const fruitsById = useFruitsById();
-  const zones = draft.zones.filter((zone) => zone.fruitId === fruitId);
-  const [quantity] = calculatePurchaseQuantities([{ ...draft, zones }], fruitsById);
+  const units = useOpenDraft((draft) => draft.units);
+  const zoneCount = useOpenDraft(({ zones }) => zones.filter((zone) => zone.fruitId === fruit.id).length);
+  const quantity = useFruitQuantity(fruit.id);
+  if (!quantity) return null;
 
   return (
     <Stats
       isSequence
       stats={[
-        {
-          value: formatWeight(quantity.edibleWeightG, draft.units),
-          label: t('studio.edibleWeight', { count: zones.length }),
-        },
-        { value: formatWeight(quantity.purchaseWeightG, draft.units), label: t('studio.purchaseWeight') },
-        { value: formatUnitCount(quantity.purchaseUnits, getFruit(fruitsById, fruitId)), label: t('studio.toBuy') },
+        { value: formatWeight(quantity.edibleWeightG, units), label: t('studio.edibleWeight', { count: zoneCount }) },
+        { value: formatWeight(quantity.purchaseWeightG, units), label: t('studio.purchaseWeight') },
+        { value: formatUnitCount(quantity.purchaseUnits, fruit), label: t('studio.toBuy') },
       ]}
     />
   );
 }
 
-function ZoneFruit({ zone }: { zone: Zone }): ReactNode {
-  const { t } = useTranslation();
+function ZoneShare({ zoneId }: { zoneId: string }): ReactNode {
+  const sharePct = useZoneSharePct(zoneId);
+  const totalPct = useOpenDraft((draft) => sumShares(draft.zones));
+  const changeShare = useChangeZoneShare(zoneId);
+
+  return (
+    <Card style={[layout.spreadRow, styles.shareCard]}>
+      <View style={layout.shrink}>
+        <AppText variant="bodyStrong">{t('studio.zoneShare')}</AppText>
+        <AppText variant="caption" color={totalPct === TOTAL_SHARE_PCT ? 'textSecondary' : 'danger'}>
+          {t('studio.total', { totalPct })}
+        </AppText>
+      </View>
+      <Stepper
+        label={t('studio.zoneShare')}
+        suffix="%"
+        value={sharePct}
+        min={MIN_SHARE_PCT}
+        max={TOTAL_SHARE_PCT}
+        onChange={changeShare}
+      />
+    </Card>
+  );
+}
+
+function ZoneFruit({ zoneId, fruit }: { zoneId: string; fruit: Fruit | null }): ReactNode {
   const { isNarrow } = useLayoutClass();
-  const fruitsById = useFruitsById();
   const month = useDraftMonth();
   const openFruitPicker = useOpenFruitPicker();
-  const isEmpty = zone.fruitId === null;
 
   return (
     <View style={layout.spreadRow}>
       <View style={[layout.row, layout.shrink]}>
-        {!isNarrow && <FruitTile fruitId={zone.fruitId} size={54} />}
+        {!isNarrow && <FruitTile fruitId={fruit?.id ?? null} size={54} />}
         <View style={[layout.alignStart, layout.shrink]}>
           <AppText role="heading" variant="figure">
-            {formatZoneName(zone, fruitsById)}
+            {fruit?.name ?? t('studio.emptyZone')}
           </AppText>
-          {zone.fruitId !== null && <SeasonTag fruit={getFruit(fruitsById, zone.fruitId)} month={month} />}
+          {fruit && <SeasonTag fruit={fruit} month={month} />}
         </View>
       </View>
       <Button
         isCompact
-        variant={isEmpty ? 'primary' : 'secondary'}
-        label={t(isEmpty ? 'studio.chooseFruit' : 'studio.changeFruit')}
-        onPress={() => openFruitPicker(zone.id)}
+        variant={fruit ? 'secondary' : 'primary'}
+        label={t(fruit ? 'studio.changeFruit' : 'studio.chooseFruit')}
+        onPress={() => openFruitPicker(zoneId)}
       />
     </View>
   );
 }
 
-type Props = { draft: PlatterDesign; zone: Zone; onSwap: (zoneId: string) => void };
+type Props = { zoneId: string; onSwap: (zoneId: string) => void };
 
 /** Edits one zone. It is not modal: the ring above it stays live. */
-export function ZonePanel({ draft, zone, onSwap }: Props): ReactNode {
-  const { t } = useTranslation();
+export function ZonePanel({ zoneId, onSwap }: Props): ReactNode {
   const { isNarrow, isSingleColumn } = useLayoutClass();
   const { editZones, closeZonePanel } = useDraftActions();
-  const changeShare = useChangeZoneShare(zone.id);
-  const isOutOfSeason = isZoneOutOfSeason(zone, useFruitsById(), useDraftMonth());
-  const totalPct = sumShares(draft.zones);
+  const month = useDraftMonth();
+  const fruit = useZoneFruit(zoneId);
+  const isOnlyZone = useOpenDraft((draft) => draft.zones.length === 1);
 
   // A snackbar would cover the ring.
-  useEffect(dismissSnackbar, []);
+  useEffect(dismissConfirmation, []);
 
-  const header = <ZoneFruit zone={zone} />;
+  const header = <ZoneFruit zoneId={zoneId} fruit={fruit} />;
   const footer = (
     <ButtonRow>
       <Button
         isInRow
         variant="danger"
         label={t(isNarrow ? 'common.remove' : 'studio.removeZone')}
-        disabled={draft.zones.length === 1}
-        onPress={() => editZones((zones) => removeZone(zones, zone.id))}
+        disabled={isOnlyZone}
+        onPress={() => editZones((zones) => removeZone(zones, zoneId))}
       />
-      {isOutOfSeason && <Button isInRow variant="secondary" label={t('swap.action')} onPress={() => onSwap(zone.id)} />}
+      {fruit && !isInSeason(fruit, month) && (
+        <Button isInRow variant="secondary" label={t('swap.action')} onPress={() => onSwap(zoneId)} />
+      )}
       <Button isInRow label={t('common.done')} onPress={closeZonePanel} />
     </ButtonRow>
   );
@@ -117,23 +135,8 @@ export function ZonePanel({ draft, zone, onSwap }: Props): ReactNode {
       style={styles.panel}
     >
       {isSingleColumn && header}
-      <Card style={[layout.spreadRow, styles.shareCard]}>
-        <View style={layout.shrink}>
-          <AppText variant="bodyStrong">{t('studio.zoneShare')}</AppText>
-          <AppText variant="caption" color={totalPct === TOTAL_SHARE_PCT ? 'textSecondary' : 'danger'}>
-            {t('studio.total', { totalPct })}
-          </AppText>
-        </View>
-        <Stepper
-          label={t('studio.zoneShare')}
-          suffix="%"
-          value={zone.sharePct}
-          min={MIN_SHARE_PCT}
-          max={TOTAL_SHARE_PCT}
-          onChange={changeShare}
-        />
-      </Card>
-      {zone.fruitId !== null && <FruitQuantity draft={draft} fruitId={zone.fruitId} />}
+      <ZoneShare zoneId={zoneId} />
+      {fruit && <FruitQuantity fruit={fruit} />}
       {isSingleColumn && footer}
     </SheetSurface>
   );

@@ -1,18 +1,17 @@
+import { t } from 'i18next';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
-import { getFruit, type Fruit } from '@/domain/fruit';
-import type { Units, Zone } from '@/domain/platter';
-import { isZoneOutOfSeason } from '@/domain/zones';
-import { useFruitsById } from '@/hooks/fruits';
+import { type Fruit } from '@/domain/fruit';
+import { isInSeason } from '@/domain/seasons';
 import { useOpenFruitPicker } from '@/hooks/navigation';
-import { useDraftActions, useFormatters } from '@/hooks/runtime';
+import { useDraftActions, useFormatters, useOpenDraft } from '@/hooks/runtime';
 import { useDraftMonth } from '@/hooks/today';
 import { useLayoutClass } from '@/hooks/useLayoutClass';
 import { useZoneAccessibilityActions } from '@/hooks/useZoneAccessibilityActions';
-import { formatUnitNoun, formatZoneName, joinDetails } from '@/i18n/phrases';
+import { useFruitQuantity, useZoneFruit, useZoneSharePct } from '@/hooks/zones';
+import { formatUnitNoun, joinDetails } from '@/i18n/phrases';
 import { SPACING } from '@/theme/tokens';
 
 import { ReorderHandle } from './ReorderHandle';
@@ -21,20 +20,12 @@ import { FruitTile } from '../fruits/FruitImage';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { CardSegment } from '../ui/Card';
-import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Touchable } from '../ui/Touchable';
 
-/** A column at the end of the row, or on a narrow screen one line under the fruit's name. */
-function PurchaseUnits({ count, fruit, isInline }: { count: number; fruit: Fruit; isInline: boolean }): ReactNode {
-  const { formatNumber, formatUnitCount } = useFormatters();
-  if (isInline)
-    return (
-      <AppText variant="smallStrong" color="brand">
-        {formatUnitCount(count, fruit)}
-      </AppText>
-    );
-
+function PurchaseUnits({ fruit }: { fruit: Fruit }): ReactNode {
+  const { formatNumber } = useFormatters();
+  const count = useFruitQuantity(fruit.id)?.purchaseUnits ?? 0;
   return (
     <View accessible style={styles.quantity}>
       <AppText variant="figure">{formatNumber(count)}</AppText>
@@ -45,79 +36,93 @@ function PurchaseUnits({ count, fruit, isInline }: { count: number; fruit: Fruit
   );
 }
 
-type Props = {
-  zone: Zone;
+type SummaryProps = {
+  zoneId: string;
   index: number;
-  units: Units;
-  /** Both quantities are absent for an empty zone, and when an earlier row counts this fruit. */
-  purchaseWeightG?: number;
-  purchaseUnits?: number;
-  isListTouched: SharedValue<boolean>;
-  onSwap: (zoneId: string) => void;
+  fruit: Fruit | null;
+  seasonText: string | null;
+  isCountedAbove: boolean;
 };
 
-export const ZoneRow = memo(function ZoneRow({
-  zone,
-  index,
-  units,
-  purchaseWeightG,
-  purchaseUnits,
-  isListTouched,
-  onSwap,
-}: Props): ReactNode {
-  const { t } = useTranslation();
+/** The button that opens the zone panel. On a narrow screen it also holds the purchase units. */
+function ZoneSummary({ zoneId, index, fruit, seasonText, isCountedAbove }: SummaryProps): ReactNode {
   const { formatUnitCount, formatWeight } = useFormatters();
   const { isNarrow, isSingleColumn } = useLayoutClass();
-  const fruitsById = useFruitsById();
   const { openZonePanel } = useDraftActions();
-  const openFruitPicker = useOpenFruitPicker();
-  const accessibilityActionProps = useZoneAccessibilityActions(zone.id, index);
-  const isOutOfSeason = isZoneOutOfSeason(zone, fruitsById, useDraftMonth());
+  const accessibilityActionProps = useZoneAccessibilityActions(zoneId, index);
+  const fruitId = fruit?.id ?? null;
+  const units = useOpenDraft((draft) => draft.units);
+  const sharePct = useZoneSharePct(zoneId);
+  const quantity = useFruitQuantity(isCountedAbove ? null : fruitId);
 
-  const fruit = zone.fruitId === null ? null : getFruit(fruitsById, zone.fruitId);
-  const name = formatZoneName(zone, fruitsById);
-  const weightText =
-    purchaseWeightG === undefined ? fruit && t('studio.countedAbove') : formatWeight(purchaseWeightG, units);
-  const details = joinDetails(`${zone.sharePct}%`, weightText);
+  const name = fruit?.name ?? t('studio.emptyZone');
+  const details = joinDetails(
+    `${sharePct}%`,
+    quantity && formatWeight(quantity.purchaseWeightG, units),
+    isCountedAbove && t('studio.countedAbove'),
+  );
+  const unitsText = isNarrow && fruit && quantity && formatUnitCount(quantity.purchaseUnits, fruit);
+
+  return (
+    <Touchable
+      aria-label={joinDetails(name, details, unitsText, seasonText)}
+      onPress={() => openZonePanel(zoneId)}
+      style={[layout.row, styles.summary]}
+      {...accessibilityActionProps}
+    >
+      {!isSingleColumn && <FruitTile fruitId={fruitId} size={isNarrow ? 38 : 48} />}
+      <View style={layout.shrink}>
+        <AppText variant="bodyStrong">{name}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {details}
+        </AppText>
+        {unitsText && (
+          <AppText variant="smallStrong" color="brand">
+            {unitsText}
+          </AppText>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+type Props = { zoneId: string; index: number; isListTouched: SharedValue<boolean>; onSwap: (zoneId: string) => void };
+
+export const ZoneRow = memo(function ZoneRow({ zoneId, index, isListTouched, onSwap }: Props): ReactNode {
+  const { isNarrow } = useLayoutClass();
+  const month = useDraftMonth();
+  const openFruitPicker = useOpenFruitPicker();
+  const fruit = useZoneFruit(zoneId);
+  const isFirstZoneOfFruit = useOpenDraft(
+    ({ zones }) => zones.find((zone) => zone.fruitId === fruit?.id)?.id === zoneId,
+  );
+
+  const isOutOfSeason = fruit !== null && !isInSeason(fruit, month);
   const seasonText = fruit && t(isOutOfSeason ? 'fruits.outOfSeason' : 'fruits.inSeason');
-  const hasQuantity = fruit !== null && purchaseUnits !== undefined;
 
   return (
     <CardSegment isFirst={index === 0} isLast={false}>
       <View style={styles.row}>
         <ReorderHandle isListTouched={isListTouched} />
         <View style={styles.content}>
-          <Touchable
-            aria-label={joinDetails(
-              name,
-              details,
-              isNarrow && hasQuantity && formatUnitCount(purchaseUnits, fruit),
-              seasonText,
-            )}
-            onPress={() => openZonePanel(zone.id)}
-            style={[layout.row, styles.summary]}
-            {...accessibilityActionProps}
-          >
-            {!isSingleColumn && <FruitTile fruitId={zone.fruitId} size={isNarrow ? 38 : 48} />}
-            <View style={layout.shrink}>
-              <AppText variant="bodyStrong">{name}</AppText>
-              <AppText variant="caption" color="textSecondary">
-                {details}
-              </AppText>
-              {isNarrow && hasQuantity && <PurchaseUnits count={purchaseUnits} fruit={fruit} isInline />}
-            </View>
-          </Touchable>
+          <ZoneSummary
+            zoneId={zoneId}
+            index={index}
+            fruit={fruit}
+            seasonText={seasonText}
+            isCountedAbove={fruit !== null && !isFirstZoneOfFruit}
+          />
           <View style={styles.trailing}>
             {!fruit && (
               <Button
                 isCompact
                 variant="secondary"
                 label={t('studio.choose')}
-                onPress={() => openFruitPicker(zone.id)}
+                onPress={() => openFruitPicker(zoneId)}
               />
             )}
-            {isOutOfSeason && <SwapButton fruitName={name} onPress={() => onSwap(zone.id)} />}
-            {!isNarrow && hasQuantity && <PurchaseUnits count={purchaseUnits} fruit={fruit} isInline={false} />}
+            {isOutOfSeason && <SwapButton fruitName={fruit.name} onPress={() => onSwap(zoneId)} />}
+            {fruit && isFirstZoneOfFruit && !isNarrow && <PurchaseUnits fruit={fruit} />}
           </View>
         </View>
       </View>

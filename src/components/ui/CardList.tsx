@@ -18,7 +18,7 @@ export function CardList<Element>({ isEdgeToEdge, ...listProps }: Props<Element>
     <FlatList
       initialNumToRender={INITIAL_CARD_COUNT}
       maxToRenderPerBatch={2}
-      windowSize={5}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={[useScreenContentStyle(), isEdgeToEdge && styles.edgeToEdge]}

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
@@ -55,7 +55,6 @@ type ConfirmProps = Pick<Props, 'title' | 'message'> & {
 };
 
 export function ConfirmDeletionDialog({ title, message, confirmLabel, onConfirm, onCancel }: ConfirmProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <Dialog title={title} message={message} onDismiss={onCancel}>
       <Button variant="danger" label={confirmLabel} onPress={onConfirm} />

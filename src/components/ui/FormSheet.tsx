@@ -1,6 +1,6 @@
+import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from './Button';
 import { Dialog } from './Dialog';
@@ -14,7 +14,6 @@ export function FormSheet<Values extends FieldValues, Output>({
   onClose,
   ...sheetProps
 }: Props<Values, Output>): ReactNode {
-  const { t } = useTranslation();
   const { isDirty } = useFormState({ control });
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
 

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { useForm, type Control, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 
 import { MAX_NAME_LENGTH } from '@/domain/names';
@@ -19,7 +19,6 @@ export function useNameForm(initialName: string): UseFormReturn<NameForm> {
 type Props = TextFieldProps & { control: Control<NameForm> };
 
 export function NameField({ control, ...fieldProps }: Props): ReactNode {
-  const { t } = useTranslation();
   return (
     <FormField
       control={control}

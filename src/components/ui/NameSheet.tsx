@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, ButtonRow } from './Button';
 import { FormSheet } from './FormSheet';
@@ -25,7 +25,6 @@ export function NameSheet({
   onSubmit,
   onClose,
 }: Props): ReactNode {
-  const { t } = useTranslation();
   const { control, handleSubmit } = useNameForm(initialName);
   const submitForm = handleSubmit(({ name }) => onSubmit(name));
 

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 
 import { createIntegerTextSchema } from '@/domain/schemas/fields';
@@ -22,7 +22,6 @@ type Props = {
 
 /** Takes a typed whole number above the keyboard, with a Done button because the iOS number pad has no return key. */
 export function NumberSheet({ title, initialValue, min, max, onSubmit, onClose }: Props): ReactNode {
-  const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { control, handleSubmit } = useForm({
     defaultValues: { value: String(initialValue) },

@@ -3,9 +3,10 @@ import { AccessibilityInfo, Keyboard, KeyboardAvoidingView, Pressable, StyleShee
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { removeOverlay, setOverlay, useOverlayStore } from '@/stores/overlays';
-import { dismissSnackbar } from '@/stores/snackbar';
+import { dismissSnackbar, useSnackbarStore } from '@/stores/snackbar';
 import { createThemedStyles } from '@/theme/theme';
 import { MOTION_DURATION_MS, SPACING } from '@/theme/tokens';
 
@@ -19,6 +20,7 @@ import { Snackbar } from './Snackbar';
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   const overlays = [...useOverlayStore((state) => state.contentById)];
   const insets = useSafeAreaInsets();
+  useAnnouncement(useSnackbarStore((state) => state.message?.text));
 
   return (
     <>

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { QueryResult } from '@/hooks/queryResults';
@@ -15,7 +15,6 @@ import { useScreenContentStyle } from './screenContent';
 const SKELETON_OPACITIES = [1, 0.65, 0.3];
 
 function LoadingState(): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')} style={useScreenContentStyle()}>
@@ -33,8 +32,6 @@ type Props<Data> = { query: QueryResult<Data>; children: (data: Data) => ReactNo
 
 /** Shows the loading or the failed state of a query, and otherwise its data. */
 export function QueryBoundary<Data>({ query, children }: Props<Data>): ReactNode {
-  const { t } = useTranslation();
-
   if (query.isError) {
     return (
       <MessageState

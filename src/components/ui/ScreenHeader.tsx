@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useLayoutClass } from '@/hooks/useLayoutClass';
@@ -19,7 +19,6 @@ type Props = {
 };
 
 export function ScreenHeader({ title, onBack, children }: Props): ReactNode {
-  const { t } = useTranslation();
   return (
     <View style={[layout.tightRow, styles.header]}>
       {onBack && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}

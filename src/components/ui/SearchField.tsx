@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/theme/tokens';
@@ -11,7 +11,6 @@ import { TextField } from './TextField';
 type Props = { label: string; query: string; onChange: (query: string) => void };
 
 export function SearchField({ label, query, onChange }: Props): ReactNode {
-  const { t } = useTranslation();
   return (
     <View style={[layout.screenGutter, styles.container]}>
       <TextField

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { SlideInDown, SlideOutDown } from 'react-native-reanimated';
 
@@ -22,8 +22,6 @@ export type SheetProps = {
 
 /** Open while it is mounted. */
 export function Sheet({ title, subtitle, leading, children, footer, onClose }: SheetProps): ReactNode {
-  const { t } = useTranslation();
-
   const header = (
     <View style={layout.row}>
       {leading}

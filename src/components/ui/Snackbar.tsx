@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
@@ -19,7 +19,6 @@ type Props = { position: { top: number } | { bottom: number } };
 
 /** Shows the current message. An error stays until the user retries or dismisses it. */
 export function Snackbar({ position }: Props): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const message = useSnackbarStore((state) => state.message);
 

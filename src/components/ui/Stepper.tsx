@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '@/hooks/runtime';
@@ -31,7 +31,6 @@ type Props = {
 
 /** The buttons repeat while held, and a tap on the number lets the user type it. */
 export function Stepper({ label, value, min, max, suffix = '', caption, isOnHero, onChange }: Props): ReactNode {
-  const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const [isTyping, setIsTyping] = useState(false);
   const [heldStep, setHeldStep] = useState<Step | null>(null);

@@ -13,8 +13,16 @@ type Props = { label: string; icon?: IconName; tone?: 'brand' | 'warning' | 'rai
 export function Tag({ label, icon, tone = 'brand' }: Props): ReactNode {
   const styles = useStyles();
   const color = tone === 'warning' ? 'warning' : 'brand';
+  if (!icon) {
+    return (
+      <AppText variant="tag" color={color} style={[styles.tag, styles[tone]]}>
+        {label}
+      </AppText>
+    );
+  }
+
   return (
-    <View style={[styles.tag, styles[tone]]}>
+    <View style={[styles.tag, styles.withIcon, styles[tone]]}>
       {icon && <Icon name={icon} size={12} color={color} />}
       <AppText variant="tag" color={color} style={layout.shrink}>
         {label}
@@ -26,13 +34,12 @@ export function Tag({ label, icon, tone = 'brand' }: Props): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   tag: {
     maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
+    overflow: 'hidden',
     paddingHorizontal: SPACING.sm,
     paddingVertical: 3,
     borderRadius: RADIUS.control,
   },
+  withIcon: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   brand: { backgroundColor: colors.tagFill },
   warning: { backgroundColor: colors.warningFill },
   raised: { backgroundColor: colors.card },

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { FruitCluster } from '@/components/shopping/FruitCluster';
 import { ListBrowser } from '@/components/shopping/ListBrowser';
@@ -16,7 +16,6 @@ function startNewList(): void {
 }
 
 export default function ShoppingScreen(): ReactNode {
-  const { t } = useTranslation();
   return (
     <Screen isInTabs>
       <ScreenHeader title={t('tabs.shopping')}>

@@ -1,3 +1,4 @@
+import { createContext, use, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { SPACING } from '@/theme/tokens';
@@ -6,7 +7,7 @@ const NARROW_WIDTH = 360;
 const SINGLE_COLUMN_WIDTH = 280;
 const SHORT_HEIGHT = 740;
 
-export type LayoutClass = {
+type LayoutClass = {
   /** A small phone, or enlarged text. */
   isNarrow: boolean;
   /** Text is so large that content which is normally side by side must stack. */
@@ -14,15 +15,20 @@ export type LayoutClass = {
   isShort: boolean;
 };
 
+const LayoutClassContext = createContext<LayoutClass>({ isNarrow: false, isSingleColumn: false, isShort: false });
+
 /** Classifies the window by its size relative to the user's text size. */
-export function useLayoutClass(): LayoutClass {
+export function LayoutClassProvider({ children }: { children: ReactNode }): ReactNode {
   const { width, height, fontScale } = useWindowDimensions();
   const textScale = Math.max(1, fontScale);
-  return {
-    isNarrow: width / textScale < NARROW_WIDTH,
-    isSingleColumn: width / textScale < SINGLE_COLUMN_WIDTH,
-    isShort: height / textScale < SHORT_HEIGHT,
-  };
+  const isNarrow = width / textScale < NARROW_WIDTH;
+  const isSingleColumn = width / textScale < SINGLE_COLUMN_WIDTH;
+  const isShort = height / textScale < SHORT_HEIGHT;
+  return <LayoutClassContext value={{ isNarrow, isSingleColumn, isShort }}>{children}</LayoutClassContext>;
+}
+
+export function useLayoutClass(): LayoutClass {
+  return use(LayoutClassContext);
 }
 
 /** The columns of a card grid that spans the screen between its gutters. */
