@@ -8,7 +8,8 @@ import type { SeasonSource } from './types';
 export function createHttpSeasonSource(baseUrl: string, timeoutMs: number = REFRESH_TIMEOUT_MS): SeasonSource {
   return {
     async fetch() {
-      const response = await createHttpClient({ baseURL: baseUrl }).get<unknown>(SEASON_OVERRIDES_PATH, {
+      const response = await createHttpClient().get<unknown>(SEASON_OVERRIDES_PATH, {
+        baseURL: baseUrl,
         // On iOS the `timeout` option restarts whenever data arrives, so it does not limit a slow body.
         // React Native has no AbortSignal.timeout; the Expo runtime installs it.
         signal: AbortSignal.timeout(timeoutMs),

@@ -1,4 +1,3 @@
-import axios from 'axios';
 import { DrizzleQueryError } from 'drizzle-orm/errors';
 import { Share } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
@@ -7,7 +6,8 @@ import { createDeviceServices } from '@/services/device/createDeviceServices';
 
 jest.mock('@react-native-async-storage/async-storage', () => ({}));
 jest.mock('@react-native-community/netinfo', () => ({}));
-jest.mock('axios', () => ({ get: jest.fn().mockResolvedValue({ data: [] }) }));
+const mockGet = jest.fn().mockResolvedValue({ data: [] });
+jest.mock('axios', () => ({ create: () => ({ get: mockGet }) }));
 jest.mock('expo-localization', () => ({
   getLocales: () => [
     { languageTag: 'de-CH', regionCode: 'CH', currencyCode: 'CHF', textDirection: 'ltr' },
@@ -36,13 +36,13 @@ test.each([undefined, ''])('has no season source when the address is %p', (seaso
 test('sends no request on creation', () => {
   createDeviceServices(SEASON_API_URL);
 
-  expect(axios.get).not.toHaveBeenCalled();
+  expect(mockGet).not.toHaveBeenCalled();
 });
 
 test('requests the season overrides without cookies', async () => {
   await createDeviceServices(SEASON_API_URL).seasonSource.fetch();
 
-  expect(axios.get).toHaveBeenCalledWith(
+  expect(mockGet).toHaveBeenCalledWith(
     '/season-overrides',
     expect.objectContaining({ baseURL: 'https://seasons.example.com', withCredentials: false }),
   );
