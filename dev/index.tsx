@@ -1,9 +1,8 @@
 // Enables Fast Refresh in the browser, and on a phone defines `location` as the address of the dev machine.
 import '@expo/metro-runtime';
 
-import { enableScreens } from 'react-native-screens';
-
 import { registerApp } from '@/registerApp';
+import { enableScreens } from 'react-native-screens';
 
 import { createDevServices } from './createDevServices';
 import { parseDevOptions } from './devOptions';

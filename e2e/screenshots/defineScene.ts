@@ -19,7 +19,10 @@ export function defineScene(title, playScene) {
         for (const colorScheme of ['dark', 'light']) {
           await page.emulateMedia({ colorScheme });
           await page.waitForTimeout(150);
-          await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${deviceName}-${colorScheme}/${name}.png` });
+          await page.screenshot({
+            animations: 'disabled',
+            path: `${OUTPUT_DIRECTORY}/${deviceName}-${colorScheme}/${name}.png`,
+          });
         }
         expect.soft(await findInaccessibleControls(page), name).toEqual([]);
       });

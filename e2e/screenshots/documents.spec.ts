@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 
-import { buildBackupText } from '../bench/benchData';
 import { downloadWith, openApp, pickBackupFile, pressControl } from '../support/actions';
 import { expect, test } from '../support/fixtures';
+import { buildBackupText } from '../support/generatedData';
 
 const OUTPUT_DIRECTORY = 'dist/screenshots/documents';
 

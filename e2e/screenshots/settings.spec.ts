@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { defineScene } from './defineScene';
 import { downloadWith, openApp, openTab, pickBackupFile, pressControl } from '../support/actions';
+import { buildBackupText } from '../support/generatedData';
 
 defineScene('settings', async (page, captureScreen) => {
   await openApp(page, { sample: 'everyday', seasonSource: 'valid' });
@@ -33,4 +34,8 @@ defineScene('your data', async (page, captureScreen) => {
   await pressControl(page, 'Close');
   await pressControl(page, /^Erase all data/);
   await captureScreen('data-erase');
+  await pressControl(page, 'Cancel');
+  await pickBackupFile(page, buildBackupText(10_000));
+  await pressControl(page, 'Restore');
+  await captureScreen('data-restoring');
 });

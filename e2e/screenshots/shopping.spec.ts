@@ -24,6 +24,10 @@ defineScene('shopping', async (page, captureScreen) => {
   await captureScreen('list-finished');
   await pressControl(page, /^More for/);
   await captureScreen('list-menu');
+  await pressControl(page, 'Rename list');
+  await captureScreen('list-rename');
+  await pressControl(page, 'Close');
+  await pressControl(page, /^More for/);
   await pressControl(page, 'Platters on this list');
   await captureScreen('list-sources');
   await pressControl(page, 'Remove Winter open house');

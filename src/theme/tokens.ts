@@ -27,6 +27,7 @@ export const LIGHT_COLORS = {
   warningFill: '#FBEBC8',
   danger: '#B03A32',
   star: '#C47F08',
+  snackbar: FIXED_COLORS.heroEnd,
   scrim: '#0A141073',
 };
 
@@ -48,6 +49,7 @@ export const DARK_COLORS: Colors = {
   warningFill: '#3B2E12',
   danger: '#F0958D',
   star: '#F0C777',
+  snackbar: FIXED_COLORS.heroStart,
   scrim: '#000000A6',
 };
 

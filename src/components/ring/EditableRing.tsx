@@ -19,7 +19,7 @@ import { MOTION_DURATION_MS } from '@/theme/tokens';
 
 import { DividerHandle } from './DividerHandle';
 import { PlatterRing } from './PlatterRing';
-import { SeasonBadge, SelectionOutline } from './RingMarkers';
+import { RimBadge, SelectionOutline } from './RingMarkers';
 import { AppText } from '../ui/AppText';
 import { layout } from '../ui/layout';
 
@@ -112,11 +112,7 @@ export function EditableRing({ size }: { size: number }): ReactNode {
           {zones.map(
             (zone, index) =>
               isZoneOutOfSeason(zone, fruitsById, month) && (
-                <SeasonBadge
-                  key={zone.id}
-                  angle={(arcs[index].startAngle + arcs[index].endAngle) / 2}
-                  ringSize={size}
-                />
+                <RimBadge key={zone.id} angle={(arcs[index].startAngle + arcs[index].endAngle) / 2} ringSize={size} />
               ),
           )}
         </Animated.View>

@@ -1,16 +1,13 @@
 import { arc as createArcGenerator } from 'd3-shape';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Path } from 'react-native-svg';
 
 import { buildSectorPath, polarToPoint, type Arc } from '@/domain/ringGeometry';
-import { createThemedStyles, useColors } from '@/theme/theme';
-import { RADIUS } from '@/theme/tokens';
+import { useColors } from '@/theme/theme';
 
 import { RIM_RADIUS } from './DividerHandle';
 import { CANVAS_RADIUS, RingCanvas } from './RingCanvas';
-import { Icon } from '../ui/Icon';
-import { layout } from '../ui/layout';
+import { SeasonBadge } from '../fruits/SeasonBadge';
 
 const generateRimPath = createArcGenerator<Arc>()
   .innerRadius(RIM_RADIUS * CANVAS_RADIUS - 0.5)
@@ -34,28 +31,7 @@ export function SelectionOutline({ arc }: { arc: Arc }): ReactNode {
 
 type BadgeProps = { angle: number; ringSize: number };
 
-export function SeasonBadge({ angle, ringSize }: BadgeProps): ReactNode {
-  const styles = useStyles();
+export function RimBadge({ angle, ringSize }: BadgeProps): ReactNode {
   const { x, y } = polarToPoint(angle, (RIM_RADIUS * ringSize) / 2);
-  return (
-    <View
-      testID="season-badge"
-      style={[layout.centered, styles.badge, { transform: [{ translateX: x }, { translateY: y }] }]}
-    >
-      <Icon name="alert" size={15} color="onPlate" />
-    </View>
-  );
+  return <SeasonBadge testID="season-badge" style={{ transform: [{ translateX: x }, { translateY: y }] }} />;
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  badge: {
-    position: 'absolute',
-    width: 24,
-    height: 24,
-    borderRadius: RADIUS.pill,
-    borderWidth: 2,
-    borderColor: colors.onHero,
-    backgroundColor: colors.badge,
-    pointerEvents: 'none',
-  },
-}));

@@ -19,8 +19,6 @@ import { layout } from '../ui/layout';
 import { Stepper } from '../ui/Stepper';
 import { Touchable } from '../ui/Touchable';
 
-export const GUEST_ROW_HEIGHT = 64;
-
 function GuestStepper(): ReactNode {
   const guestCount = useOpenDraft((draft) => draft.guestCount);
   const { editDraft } = useDraftActions();
@@ -44,9 +42,18 @@ function ServedWeight({ showsPerGuest }: { showsPerGuest?: boolean }): ReactNode
   const { isSingleColumn } = useLayoutClass();
   const servedWeightG = calculateServedWeightG(draft, useFruitsById());
   const perGuestText = t('studio.perGuest', { amount: formatWeight(servedWeightG / draft.guestCount, draft.units) });
+  const style = isSingleColumn ? styles.fullWidth : layout.fill;
+
+  if (servedWeightG === 0) {
+    return (
+      <AppText variant="small" color="onHero" style={style}>
+        {t('studio.emptyRingHint')}
+      </AppText>
+    );
+  }
 
   return (
-    <View accessible style={isSingleColumn ? styles.fullWidth : layout.fill}>
+    <View accessible style={style}>
       <AppText variant={showsPerGuest ? 'title' : 'heading'} color="onHero">
         {formatWeight(servedWeightG, draft.units)}
       </AppText>
@@ -93,7 +100,7 @@ const useStyles = createThemedStyles((colors) => ({
   hero: { padding: 0, paddingTop: SPACING.xs },
   summary: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
   // Keeps the row from showing as a sliver above the zone panel.
-  underPanel: { marginTop: GUEST_ROW_HEIGHT },
+  underPanel: { marginTop: SPACING.xxl, opacity: 0, pointerEvents: 'none' },
   fullWidth: { width: '100%' },
   pinned: {
     position: 'absolute',

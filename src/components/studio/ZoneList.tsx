@@ -19,7 +19,7 @@ import { useHasPainted } from '@/hooks/useHasPainted';
 import { SPACING } from '@/theme/tokens';
 
 import { SeasonNotice } from './SeasonNotice';
-import { CompactStudioHero, GUEST_ROW_HEIGHT, StudioHero } from './StudioHero';
+import { CompactStudioHero, StudioHero } from './StudioHero';
 import { ZoneListFooter } from './ZoneListFooter';
 import { ZoneRow } from './ZoneRow';
 import { RING_MARGIN } from '../ring/EditableRing';
@@ -31,6 +31,7 @@ import { SectionHeading } from '../ui/Section';
 const FIRST_FRAME_ROW_COUNT = 2;
 const MIN_RING_SIZE = 150;
 const MAX_RING_SIZE = 400;
+const GUEST_ROW_HEIGHT = 64;
 
 /** The largest ring that fits the list's viewport, together with the guest row unless the zone panel is open. */
 function calculateRingSize(width: number, height: number, isZonePanelOpen: boolean): number {

@@ -40,12 +40,12 @@ type SummaryProps = {
   zoneId: string;
   index: number;
   fruit: Fruit | null;
-  seasonText: string | null;
+  isOutOfSeason: boolean;
   isCountedAbove: boolean;
 };
 
 /** The button that opens the zone panel. On a narrow screen it also holds the purchase units. */
-function ZoneSummary({ zoneId, index, fruit, seasonText, isCountedAbove }: SummaryProps): ReactNode {
+function ZoneSummary({ zoneId, index, fruit, isOutOfSeason, isCountedAbove }: SummaryProps): ReactNode {
   const { formatUnitCount, formatWeight } = useFormatters();
   const { isNarrow, isSingleColumn } = useLayoutClass();
   const { openZonePanel } = useDraftActions();
@@ -61,6 +61,7 @@ function ZoneSummary({ zoneId, index, fruit, seasonText, isCountedAbove }: Summa
     quantity && formatWeight(quantity.purchaseWeightG, units),
     isCountedAbove && t('studio.countedAbove'),
   );
+  const seasonText = fruit && t(isOutOfSeason ? 'fruits.outOfSeason' : 'fruits.inSeason');
   const unitsText = isNarrow && fruit && quantity && formatUnitCount(quantity.purchaseUnits, fruit);
 
   return (
@@ -70,7 +71,11 @@ function ZoneSummary({ zoneId, index, fruit, seasonText, isCountedAbove }: Summa
       style={[layout.row, styles.summary]}
       {...accessibilityActionProps}
     >
-      {!isSingleColumn && <FruitTile fruitId={fruitId} size={isNarrow ? 38 : 48} />}
+      {!isSingleColumn && (
+        <FruitTile fruitId={fruitId} size={isNarrow ? 40 : 46}>
+          {isOutOfSeason && <SeasonBadge style={styles.badge} />}
+        </FruitTile>
+      )}
       <View style={layout.shrink}>
         <AppText variant="bodyStrong">{name}</AppText>
         <AppText variant="caption" color="textSecondary">
@@ -98,7 +103,6 @@ export const ZoneRow = memo(function ZoneRow({ zoneId, index, isListTouched, onS
   );
 
   const isOutOfSeason = fruit !== null && !isInSeason(fruit, month);
-  const seasonText = fruit && t(isOutOfSeason ? 'fruits.outOfSeason' : 'fruits.inSeason');
 
   return (
     <CardSegment isFirst={index === 0} isLast={false}>
@@ -109,7 +113,7 @@ export const ZoneRow = memo(function ZoneRow({ zoneId, index, isListTouched, onS
             zoneId={zoneId}
             index={index}
             fruit={fruit}
-            seasonText={seasonText}
+            isOutOfSeason={isOutOfSeason}
             isCountedAbove={fruit !== null && !isFirstZoneOfFruit}
           />
           <View style={styles.trailing}>
@@ -141,6 +145,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm + 1,
   },
   summary: { flexGrow: 1, maxWidth: '100%', gap: 10 },
+  badge: { top: -7, right: -7, transform: [{ scale: 0.85 }] },
   trailing: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   quantity: { minWidth: 60, alignItems: 'flex-end', paddingRight: 6 },
 });

@@ -47,7 +47,9 @@ export function ListRow({
         </View>
       )}
       <View style={[layout.fill, layout.spreadRow]}>
-        <View style={isSingleColumn ? styles.fullWidthText : styles.text}>
+        <View
+          style={isSingleColumn ? styles.fullWidthText : [styles.text, details.length > 0 && styles.textWithDetails]}
+        >
           <AppText variant="bodyStrong" color={isDestructive ? 'danger' : 'text'}>
             {title}
           </AppText>
@@ -76,7 +78,8 @@ export function ListRow({
 
 const useStyles = createThemedStyles((colors) => ({
   row: { minHeight: 60, paddingHorizontal: 14, paddingVertical: SPACING.sm + 1 },
-  text: { flexGrow: 1, flexBasis: 106 },
+  text: { flexGrow: 1, flexBasis: 60 },
+  textWithDetails: { flexBasis: 106 },
   fullWidthText: { width: '100%' },
   iconCircle: { width: 40, height: 40, borderRadius: RADIUS.pill, backgroundColor: colors.tagFill },
 }));

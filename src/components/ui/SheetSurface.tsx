@@ -67,7 +67,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.background,
     boxShadow: `0 -1px 0 ${colors.border}, 0 -6px 20px #0A14101F`,
   },
-  header: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  header: { paddingHorizontal: SPACING.lg, paddingBottom: 10 },
   grabber: {
     alignSelf: 'center',
     width: 38,

@@ -80,7 +80,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.control,
     borderWidth: 1,
     borderColor: colors.heroStart,
-    backgroundColor: colors.heroEnd,
+    backgroundColor: colors.snackbar,
     boxShadow: '0 4px 16px #0A141040',
   },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
