@@ -6,6 +6,7 @@ import {
   openApp,
   openTab,
   pressControl,
+  submitSheetField,
   swipeLeft,
 } from '../support/actions';
 import { expect, test } from '../support/fixtures';
@@ -73,6 +74,21 @@ test('one Undo reverts a whole drag', async ({ page }) => {
   await pressControl(page, 'Undo');
 
   await expect(getZoneRow(page, 'Strawberries', 20)).toBeAttached();
+});
+
+test('a lone zone that is dragged to 100% is recovered at 100% after a reload', async ({ page }) => {
+  await openApp(page, {}, '/fruit/kiwi');
+  await pressControl(page, 'Start a platter with this fruit');
+  await getZoneRow(page, 'Kiwi', 100).click();
+  await pressControl(page, 'Zone share: 100%');
+  await submitSheetField(page, '80');
+  await page.getByTestId('end-divider').hover();
+  const getRimPoint = await measureRing(page);
+
+  await dragThrough(page, [getRimPoint(80), getRimPoint(90), getRimPoint(102)]);
+  await page.reload();
+
+  await expect(getZoneRow(page, 'Kiwi', 100)).toBeVisible();
 });
 
 test('the whole ring stays above the zone panel on a 320x568 screen', async ({ page }) => {

@@ -1,5 +1,5 @@
 /** Tests start the app's clock on this date, so that seasons do not depend on the day of the run. */
-export const TODAY = '2027-05-14';
+const TODAY = '2027-05-14';
 
 export async function openApp(page, devOptions = {}, pathname = '/') {
   await page.goto(`${pathname}?${new URLSearchParams({ today: TODAY, ...devOptions })}`);

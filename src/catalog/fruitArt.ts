@@ -3,7 +3,7 @@ import type { PieceShape } from '@/domain/ringLayout';
 import { PIECE_SHAPES } from './pieceShapes';
 import { PIECE_STYLES } from './pieceStyles';
 
-export type FruitArt = { pieceImage: number; portraitImage: number; pieceShape: PieceShape; sectorColor: string };
+type FruitArt = { pieceImage: number; portraitImage: number; pieceShape: PieceShape; sectorColor: string };
 
 export const MINT_IMAGE: number = require('@/assets/fruits/pieces/mint.webp');
 

@@ -69,6 +69,16 @@ export function calculatePurchaseQuantities(
   });
 }
 
+/** The quantity of one fruit over all its zones. Undefined when no zone holds it. */
+export function calculateFruitQuantity(
+  platter: PortionPlatter,
+  fruitId: string | null,
+  fruitsById: ReadonlyMap<string, PortionFruit>,
+): PurchaseQuantity | undefined {
+  const zones = platter.zones.filter((zone) => zone.fruitId === fruitId);
+  return calculatePurchaseQuantities([{ ...platter, zones }], fruitsById).at(0);
+}
+
 export function calculateServedWeightG(platter: PortionPlatter, fruitsById: ReadonlyMap<string, PortionFruit>): number {
   return sumNumbers([...calculateEdibleWeightsMg([platter], fruitsById).values()]) / MG_PER_G;
 }

@@ -15,9 +15,14 @@ export type Point = { x: number; y: number };
 
 const generateArcPath = createArcGenerator();
 
+/** The share that a full turn represents: 100, or the total when that is larger. */
+export function calculateFullTurnPct(shares: number[]): number {
+  return Math.max(sumNumbers(shares), TOTAL_SHARE_PCT);
+}
+
 /** Returns one arc per share. A total under 100 leaves bare plate, and a total over 100 is scaled to a full turn. */
 export function calculateZoneArcs(shares: number[]): Arc[] {
-  const fullTurnPct = Math.max(sumNumbers(shares), TOTAL_SHARE_PCT);
+  const fullTurnPct = calculateFullTurnPct(shares);
   // Accumulate integer shares, not angles, so that an unchanged zone keeps bit-identical angles.
   let cumulativePct = 0;
   return shares.map((sharePct) => {

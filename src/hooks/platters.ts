@@ -29,6 +29,8 @@ import { useAction, type Action } from './useAction';
 
 /** Shopping lists show whether their platters have changed or were deleted, so they are invalidated too. */
 async function invalidatePlatters(queryClient: QueryClient): Promise<void> {
+  // The Studio copies the platter that is tapped, so an outdated cached result must never be shown.
+  queryClient.removeQueries({ queryKey: QUERY_KEYS.platters, type: 'inactive' });
   await Promise.all([
     queryClient.invalidateQueries({ queryKey: QUERY_KEYS.platters }),
     queryClient.invalidateQueries({ queryKey: QUERY_KEYS.shoppingLists }),

@@ -22,7 +22,7 @@ import { createShopUnitsQuery } from './shopUnits';
 
 export type StartupFailure = 'newerDatabase' | 'cannotOpen';
 
-export type Startup =
+type Startup =
   { status: 'loading' } | { status: 'ready'; runtime: Runtime } | { status: 'failed'; failure: StartupFailure };
 
 function createQueryClient({ logError }: Services): QueryClient {

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { t } from 'i18next';
-import { useId, useRef } from 'react';
+import { useEffect, useId, useRef } from 'react';
 
 import { dismissFailure, showFailure } from '@/stores/snackbar';
 
@@ -27,6 +27,7 @@ export function useAction<Input = void, Result = void>({
   ignoresRepeats,
 }: ActionOptions<Input, Result>): Action<Input, Result> {
   const sourceId = useId();
+  useEffect(() => () => dismissFailure(sourceId), [sourceId]);
   const repeatWindowEndMs = useRef(-Infinity);
   const { mutateAsync } = useMutation({
     mutationFn: (input: Input) => run(input),

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-export type IdSelection = {
+type IdSelection = {
   /** In the order in which they were selected. */
   selectedIds: string[];
   toggleId: (id: string) => void;

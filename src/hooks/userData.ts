@@ -68,6 +68,7 @@ async function reloadOpenPlatter({ database, draftStore }: Runtime): Promise<voi
 /** `onProgress` receives a fraction from 0 to 1 while the restore runs, and null when it ends. */
 export function useRestoreBackup(onProgress: (fraction: number | null) => void): Action<Backup, RestoreCounts> {
   const runtime = useRuntime();
+  const { logError } = useServices();
 
   return useAction({
     ignoresRepeats: true,
@@ -75,7 +76,11 @@ export function useRestoreBackup(onProgress: (fraction: number | null) => void):
     async run(backup: Backup) {
       onProgress(0);
       const counts = await restoreUserData(runtime.database, backup, onProgress).finally(() => onProgress(null));
-      await Promise.all([runtime.queryClient.invalidateQueries(), reloadOpenPlatter(runtime)]);
+      // The restore is committed, so a failed read from here on is not its failure.
+      await Promise.all([
+        runtime.queryClient.invalidateQueries({ refetchType: 'all' }),
+        reloadOpenPlatter(runtime).catch(logError),
+      ]);
       return counts;
     },
   });

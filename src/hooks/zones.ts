@@ -1,6 +1,6 @@
 import { getFruit, type Fruit } from '@/domain/fruit';
 import type { PlatterDesign, Zone } from '@/domain/platter';
-import { calculatePurchaseQuantities, type PurchaseQuantity } from '@/domain/portions';
+import { calculateFruitQuantity, type PurchaseQuantity } from '@/domain/portions';
 import { addEmptyZone, updateZone } from '@/domain/zones';
 import { useServices } from '@/services/ServicesContext';
 
@@ -44,11 +44,7 @@ export function useZoneSharePct(zoneId: string): number {
   return useOpenDraft((draft) => getZone(draft, zoneId).sharePct);
 }
 
-/** The quantity of a fruit over all its zones. Undefined for an empty zone. */
 export function useFruitQuantity(fruitId: string | null): PurchaseQuantity | undefined {
   const fruitsById = useFruitsById();
-  return useOpenDraft((draft) => {
-    const zones = draft.zones.filter((zone) => zone.fruitId === fruitId);
-    return calculatePurchaseQuantities([{ ...draft, zones }], fruitsById).at(0);
-  });
+  return useOpenDraft((draft) => calculateFruitQuantity(draft, fruitId, fruitsById));
 }

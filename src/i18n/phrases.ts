@@ -2,7 +2,7 @@ import { t } from 'i18next';
 
 import type { ZoneProblem } from '@/domain/designs';
 import { getFruit, type Fruit, type FruitsById } from '@/domain/fruit';
-import type { PlatterDesign, ZoneShare } from '@/domain/platter';
+import type { PlatterDesign } from '@/domain/platter';
 import type { Cost } from '@/domain/prices';
 import { findSeasonRanges, isInSeasonAllYear } from '@/domain/seasons';
 import type { ShoppingItem } from '@/domain/shopping/shoppingList';
@@ -67,8 +67,8 @@ export function describeZoneProblem(problem: ZoneProblem): string {
   return t(`studio.problems.${problem.kind}`, { differencePct: problem.differencePct });
 }
 
-export function formatZoneName({ fruitId }: ZoneShare, fruitsById: FruitsById): string {
-  return fruitId === null ? t('studio.emptyZone') : getFruit(fruitsById, fruitId).name;
+export function formatZoneName(fruit: Fruit | null): string {
+  return fruit?.name ?? t('studio.emptyZone');
 }
 
 export function describeUnpricedFruit({ unpricedCount }: Cost): string | null {

@@ -32,3 +32,8 @@ export function dismissConfirmation(): void {
   const { message } = useSnackbarStore.getState();
   if (message && !message.isError) dismissSnackbar();
 }
+
+/** Dismisses the failure of any action. */
+export function dismissActionFailure(): void {
+  if (useSnackbarStore.getState().message?.sourceId) dismissSnackbar();
+}

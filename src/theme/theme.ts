@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from './tokens';
 
-export type ThemeName = 'light' | 'dark';
+type ThemeName = 'light' | 'dark';
 
 export const COLORS_BY_THEME: Record<ThemeName, Colors> = { light: LIGHT_COLORS, dark: DARK_COLORS };
 

@@ -34,6 +34,9 @@ export default function MyPlattersScreen(): ReactNode {
     stopSelecting();
   }
 
+  // Erasing all data can remove the selected platters.
+  if (isSelecting && !hasPlatters) stopSelecting();
+
   useBackHandler(stopSelecting, useIsFocused() && isSelecting);
 
   return (

@@ -4,8 +4,8 @@ import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'r
 import { EMPTY_PLATTER_FILTER, type Platter } from '@/domain/platter';
 import { usePlatters } from '@/hooks/platters';
 
+import { NoPlattersState } from './NoPlattersState';
 import { PlatterFilters } from './PlatterFilters';
-import { NoPlattersState } from './StartButtons';
 import { CardList } from '../ui/CardList';
 import { NoMatchState } from '../ui/NoMatchState';
 import { QueryBoundary } from '../ui/QueryBoundary';

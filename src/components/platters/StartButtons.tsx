@@ -4,9 +4,7 @@ import type { ReactNode } from 'react';
 
 import { useStartPlatter } from '@/hooks/navigation';
 
-import { UnfinishedRing } from '../ring/UnfinishedRing';
 import { Button } from '../ui/Button';
-import { MessageState } from '../ui/MessageState';
 
 export function StartButtons(): ReactNode {
   const startPlatter = useStartPlatter();
@@ -15,17 +13,5 @@ export function StartButtons(): ReactNode {
       <Button label={t('platters.fromTemplate')} onPress={() => router.navigate('/templates')} />
       <Button variant="secondary" label={t('platters.startBlank')} onPress={() => startPlatter(null)} />
     </>
-  );
-}
-
-export function NoPlattersState(): ReactNode {
-  return (
-    <MessageState
-      illustration={<UnfinishedRing />}
-      title={t('platters.empty.title')}
-      message={t('platters.empty.message')}
-    >
-      <StartButtons />
-    </MessageState>
   );
 }

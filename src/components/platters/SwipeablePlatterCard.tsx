@@ -18,7 +18,7 @@ import { Touchable } from '../ui/Touchable';
 
 const SWIPE_ACTIONS_WIDTH = 216;
 
-export type PlatterHandlers = Record<
+type PlatterHandlers = Record<
   'onPress' | 'onLongPress' | 'onToggleFavorite' | 'onDuplicate' | 'onDelete',
   (platter: Platter) => void
 >;

@@ -5,15 +5,21 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { calculateDividerRange, findDivider, type ZoneEdge } from '@/domain/dividers';
-import { sumNumbers } from '@/domain/numbers';
-import { TOTAL_SHARE_PCT, type Zone } from '@/domain/platter';
-import { calculateZoneArcs, FULL_TURN, RING_INNER_RADIUS, type Point } from '@/domain/ringGeometry';
+import { type Zone } from '@/domain/platter';
+import {
+  calculateFullTurnPct,
+  calculateZoneArcs,
+  FULL_TURN,
+  RING_INNER_RADIUS,
+  type Point,
+} from '@/domain/ringGeometry';
 import { findZoneIndexAtPoint } from '@/domain/ringHitTest';
 import { getFruitIds, getShares, isZoneOutOfSeason } from '@/domain/zones';
 import { useFruitsById } from '@/hooks/fruits';
 import { useDraft, useDraftActions, useOpenDraft } from '@/hooks/runtime';
 import { useDraftMonth } from '@/hooks/today';
 import { useDividerDrag } from '@/hooks/useDividerDrag';
+import { useZoneFruit } from '@/hooks/zones';
 import { formatFruitList, formatZoneName } from '@/i18n/phrases';
 import { MOTION_DURATION_MS } from '@/theme/tokens';
 
@@ -30,7 +36,7 @@ const MIN_SIZE_FOR_FRUIT_NAME = 260;
 
 /** The bowl has a fixed size, and the zone panel repeats this text at the user's text size. */
 function SelectedZoneLabel({ zone, ringSize }: { zone: Zone; ringSize: number }): ReactNode {
-  const fruitsById = useFruitsById();
+  const fruit = useZoneFruit(zone.id);
   const showsFruitName = ringSize >= MIN_SIZE_FOR_FRUIT_NAME;
   return (
     <View style={{ position: 'absolute', pointerEvents: 'none', width: ringSize * RING_INNER_RADIUS - 10 }}>
@@ -39,7 +45,7 @@ function SelectedZoneLabel({ zone, ringSize }: { zone: Zone; ringSize: number })
       </AppText>
       {showsFruitName && (
         <AppText variant="tab" color="onPlateSecondary" allowFontScaling={false} numberOfLines={1} isCentered>
-          {formatZoneName(zone, fruitsById)}
+          {formatZoneName(fruit)}
         </AppText>
       )}
     </View>
@@ -58,7 +64,7 @@ export function EditableRing({ size }: { size: number }): ReactNode {
 
   const shares = getShares(zones);
   const arcs = calculateZoneArcs(shares);
-  const fullTurnPct = Math.max(TOTAL_SHARE_PCT, sumNumbers(shares));
+  const fullTurnPct = calculateFullTurnPct(shares);
   const rotationAngle = ((rotationPct ?? 0) / fullTurnPct) * FULL_TURN;
   const selectedIndex = zones.findIndex((zone) => zone.id === selectedZoneId);
   const hasSelection = selectedIndex !== -1;

@@ -75,7 +75,7 @@ type Props = {
 
 export function ItemList({ list: { id: listId, items, units }, sources, onOpenItem, onAddItem }: Props): ReactNode {
   const updateItem = useUpdateShoppingItem(listId);
-  const ignoreDoubleTap = useDoubleTapGuard();
+  const runUnlessDoubleTap = useDoubleTapGuard();
   const openItems = items.filter((item) => !item.checked);
   const checkedItems = items.filter((item) => item.checked);
   const { isFinished } = calculateListProgress(items);
@@ -83,7 +83,7 @@ export function ItemList({ list: { id: listId, items, units }, sources, onOpenIt
 
   function toggleItem({ id: itemId, checked }: ShoppingItem): void {
     // The second tap of a double tap would land on the row that slid into this position.
-    ignoreDoubleTap(() => {
+    runUnlessDoubleTap(() => {
       playConfirmHaptic();
       updateItem({ itemId, updateItem: (item) => setItemChecked(item, !checked) });
     });

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import type { ReactNode } from 'react';
 
 import { createThemedStyles } from '@/theme/theme';
-import { RADIUS } from '@/theme/tokens';
+import { RADIUS, SPACING } from '@/theme/tokens';
 
 import { AppText } from '../ui/AppText';
 import { layout } from '../ui/layout';

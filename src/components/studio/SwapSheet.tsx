@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import type { ReactNode } from 'react';
 
 import { type Fruit } from '@/domain/fruit';
-import { calculatePurchaseQuantities } from '@/domain/portions';
+import { calculateFruitQuantity } from '@/domain/portions';
 import { findSwapSuggestions } from '@/domain/swaps';
 import { getFruitIds, updateZone } from '@/domain/zones';
 import { useFruitsById } from '@/hooks/fruits';
@@ -41,10 +41,9 @@ export function SwapSheet({ zoneId, onClose }: Props): ReactNode {
   const suggestions = findSwapSuggestions(fruit, { fruitsById, month, ringFruitIds });
 
   function formatQuantityAfterSwap(newFruit: Fruit): string {
-    const swappedZones = updateZone(draft.zones, zoneId, () => ({ fruitId: newFruit.id }));
-    const zones = swappedZones.filter((zone) => zone.fruitId === newFruit.id);
-    const [{ purchaseUnits }] = calculatePurchaseQuantities([{ ...draft, zones }], fruitsById);
-    return formatUnitCount(purchaseUnits, newFruit);
+    const zones = updateZone(draft.zones, zoneId, () => ({ fruitId: newFruit.id }));
+    const quantity = calculateFruitQuantity({ ...draft, zones }, newFruit.id, fruitsById);
+    return formatUnitCount(quantity?.purchaseUnits ?? 0, newFruit);
   }
 
   function swapFruit(newFruitId: string): void {

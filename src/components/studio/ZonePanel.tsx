@@ -11,6 +11,7 @@ import { useDraftActions, useFormatters, useOpenDraft } from '@/hooks/runtime';
 import { useDraftMonth } from '@/hooks/today';
 import { useLayoutClass } from '@/hooks/useLayoutClass';
 import { useChangeZoneShare, useFruitQuantity, useZoneFruit, useZoneSharePct } from '@/hooks/zones';
+import { formatZoneName } from '@/i18n/phrases';
 import { dismissConfirmation } from '@/stores/snackbar';
 import { SPACING } from '@/theme/tokens';
 
@@ -79,7 +80,7 @@ function ZoneFruit({ zoneId, fruit }: { zoneId: string; fruit: Fruit | null }): 
         {!isNarrow && <FruitTile fruitId={fruit?.id ?? null} size={54} />}
         <View style={[layout.alignStart, layout.shrink]}>
           <AppText role="heading" variant="figure">
-            {fruit?.name ?? t('studio.emptyZone')}
+            {formatZoneName(fruit)}
           </AppText>
           {fruit && <SeasonTag fruit={fruit} month={month} />}
         </View>

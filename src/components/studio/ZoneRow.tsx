@@ -11,12 +11,13 @@ import { useDraftMonth } from '@/hooks/today';
 import { useLayoutClass } from '@/hooks/useLayoutClass';
 import { useZoneAccessibilityActions } from '@/hooks/useZoneAccessibilityActions';
 import { useFruitQuantity, useZoneFruit, useZoneSharePct } from '@/hooks/zones';
-import { formatUnitNoun, joinDetails } from '@/i18n/phrases';
+import { formatUnitNoun, formatZoneName, joinDetails } from '@/i18n/phrases';
 import { SPACING } from '@/theme/tokens';
 
 import { ReorderHandle } from './ReorderHandle';
 import { SwapButton } from './SwapButton';
 import { FruitTile } from '../fruits/FruitImage';
+import { SeasonBadge } from '../fruits/SeasonBadge';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { CardSegment } from '../ui/Card';
@@ -55,7 +56,7 @@ function ZoneSummary({ zoneId, index, fruit, isOutOfSeason, isCountedAbove }: Su
   const sharePct = useZoneSharePct(zoneId);
   const quantity = useFruitQuantity(isCountedAbove ? null : fruitId);
 
-  const name = fruit?.name ?? t('studio.emptyZone');
+  const name = formatZoneName(fruit);
   const details = joinDetails(
     `${sharePct}%`,
     quantity && formatWeight(quantity.purchaseWeightG, units),

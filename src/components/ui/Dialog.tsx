@@ -1,8 +1,9 @@
 import { t } from 'i18next';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
+import { dismissActionFailure } from '@/stores/snackbar';
 import { createThemedStyles } from '@/theme/theme';
 import { MOTION_DURATION_MS, SPACING } from '@/theme/tokens';
 
@@ -22,6 +23,9 @@ type Props = {
 /** Open while it is mounted. */
 export function Dialog({ title, message, children, onDismiss }: Props): ReactNode {
   const styles = useStyles();
+  // A Retry must not outlive the confirmation that it needs.
+  useEffect(() => dismissActionFailure, []);
+
   return (
     <Overlay title={title} onDismiss={onDismiss}>
       <Animated.View

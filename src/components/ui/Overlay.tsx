@@ -1,4 +1,4 @@
-import { useEffect, useId, useLayoutEffect, type ReactNode } from 'react';
+import { use, useEffect, useId, useLayoutEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +11,7 @@ import { createThemedStyles } from '@/theme/theme';
 import { MOTION_DURATION_MS, SPACING } from '@/theme/tokens';
 
 import { layout } from './layout';
+import { ScreenFocusContext } from './screenContent';
 import { Snackbar } from './Snackbar';
 
 /**
@@ -50,7 +51,7 @@ type Props = {
   onDismiss?: () => void;
 };
 
-export function Overlay({ title, children, onDismiss }: Props): ReactNode {
+function VisibleOverlay({ title, children, onDismiss }: Props): ReactNode {
   const overlayId = useId();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -85,6 +86,11 @@ export function Overlay({ title, children, onDismiss }: Props): ReactNode {
   });
 
   return null;
+}
+
+/** Hidden while a link has opened another screen above its own. */
+export function Overlay(props: Props): ReactNode {
+  return use(ScreenFocusContext) && <VisibleOverlay {...props} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({

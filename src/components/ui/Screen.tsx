@@ -1,14 +1,15 @@
 import { useIsFocused } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useHasOverlay } from '@/stores/overlays';
+import { dismissActionFailure } from '@/stores/snackbar';
 import { createThemedStyles } from '@/theme/theme';
 import { SPACING } from '@/theme/tokens';
 
 import { layout } from './layout';
-import { ContentInsetContext, useScreenContentStyle } from './screenContent';
+import { ContentInsetContext, ScreenFocusContext, useScreenContentStyle } from './screenContent';
 import { Snackbar } from './Snackbar';
 
 type Props = {
@@ -29,16 +30,21 @@ export function Screen({ children, footer, isInTabs }: Props): ReactNode {
   const bottomInset = isInTabs ? 0 : insets.bottom;
   const contentInset = footer ? 0 : bottomInset;
 
+  // A Retry belongs to the screen on which its action failed.
+  useEffect(() => (isFocused ? dismissActionFailure : undefined), [isFocused]);
+
   return (
-    <KeyboardAvoidingView behavior="padding" enabled={isTopmost} style={styles.screen}>
-      <View style={[layout.fill, { paddingTop: insets.top, paddingBottom: bottomInset - contentInset }]}>
-        <View style={layout.fill}>
-          <ContentInsetContext value={contentInset}>{children}</ContentInsetContext>
-          {isTopmost && <Snackbar position={{ bottom: SPACING.sm + contentInset }} />}
+    <ScreenFocusContext value={isFocused}>
+      <KeyboardAvoidingView behavior="padding" enabled={isTopmost} style={styles.screen}>
+        <View style={[layout.fill, { paddingTop: insets.top, paddingBottom: bottomInset - contentInset }]}>
+          <View style={layout.fill}>
+            <ContentInsetContext value={contentInset}>{children}</ContentInsetContext>
+            {isTopmost && <Snackbar position={{ bottom: SPACING.sm + contentInset }} />}
+          </View>
+          {footer}
         </View>
-        {footer}
-      </View>
-    </KeyboardAvoidingView>
+      </KeyboardAvoidingView>
+    </ScreenFocusContext>
   );
 }
 

@@ -1,20 +1,27 @@
 import { createContext, use, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useDerivedValue, withTiming, type DerivedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedReaction,
+  useAnimatedStyle,
+  useDerivedValue,
+  useSharedValue,
+  withTiming,
+  type DerivedValue,
+} from 'react-native-reanimated';
 
 import { MOTION_DURATION_MS } from '@/theme/tokens';
 
-/** The height of a row until it has been measured. */
-const ESTIMATED_ROW_HEIGHT = 79;
+type ValuesByKey = Partial<Record<string, number>>;
 
-type ValuesByKey = Record<string, number>;
-
+/** A row has no offset until it has been measured. */
 function stackRows(rowKeys: string[], heightsByKey: ValuesByKey): { offsetsByKey: ValuesByKey; totalHeight: number } {
   const offsetsByKey: ValuesByKey = {};
   let totalHeight = 0;
   for (const rowKey of rowKeys) {
+    const height = heightsByKey[rowKey];
+    if (height === undefined) continue;
     offsetsByKey[rowKey] = totalHeight;
-    totalHeight += heightsByKey[rowKey] ?? ESTIMATED_ROW_HEIGHT;
+    totalHeight += height;
   }
   return { offsetsByKey, totalHeight };
 }
@@ -23,7 +30,7 @@ type Column = { offsetsByKey: DerivedValue<ValuesByKey>; setRowHeight: (rowKey: 
 
 const ColumnContext = createContext<Column | null>(null);
 
-/** Stacks its SlidingRow children in the order of `rowKeys`. A new order moves them on the UI thread, with no render. */
+/** Stacks its SlidingRow children in the order of `rowKeys`. They slide to a new order on the UI thread. */
 export function SlidingColumn({ rowKeys, children }: { rowKeys: string[]; children: ReactNode }): ReactNode {
   const [heightsByKey, setHeightsByKey] = useState<ValuesByKey>({});
   const { offsetsByKey, totalHeight } = stackRows(rowKeys, heightsByKey);
@@ -48,10 +55,19 @@ export function SlidingRow({ rowKey, children }: { rowKey: string; children: Rea
   if (!column) throw new Error('SlidingRow requires a SlidingColumn parent');
   const { offsetsByKey, setRowHeight } = column;
 
-  const positionStyle = useAnimatedStyle(() => {
-    const offset = offsetsByKey.get()[rowKey];
-    return { transform: [{ translateY: withTiming(offset ?? 0, { duration: MOTION_DURATION_MS }) }] };
-  });
+  const position = useSharedValue<number | null>(null);
+
+  useAnimatedReaction(
+    () => offsetsByKey.get()[rowKey],
+    (offset, previousOffset) => {
+      if (offset === undefined || offset === previousOffset) return;
+      position.set(position.get() === null ? offset : withTiming(offset, { duration: MOTION_DURATION_MS }));
+    },
+  );
+  const positionStyle = useAnimatedStyle(() => ({
+    opacity: position.get() === null ? 0 : 1,
+    transform: [{ translateY: position.get() ?? 0 }],
+  }));
 
   return (
     <Animated.View

@@ -23,7 +23,7 @@ export function Tag({ label, icon, tone = 'brand' }: Props): ReactNode {
 
   return (
     <View style={[styles.tag, styles.withIcon, styles[tone]]}>
-      {icon && <Icon name={icon} size={12} color={color} />}
+      <Icon name={icon} size={12} color={color} />
       <AppText variant="tag" color={color} style={layout.shrink}>
         {label}
       </AppText>
