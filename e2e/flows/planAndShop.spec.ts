@@ -51,10 +51,10 @@ test('a host merges two template platters into a list, checks an item and finds 
   });
 });
 
-test('a fresh install reaches a shopping list in six taps', async ({ page }) => {
+test('a fresh install reaches a shopping list in five taps', async ({ page }) => {
   await openApp(page);
 
-  for (const name of ['From template', /^Brunch/, 'Save', 'Add to shopping list', 'New list', 'Create list']) {
+  for (const name of ['From template', /^Brunch/, 'Save', 'Add to shopping list', 'Create list']) {
     await pressControl(page, name);
   }
 

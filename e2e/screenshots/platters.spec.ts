@@ -17,6 +17,7 @@ defineScene('first launch', async (page, captureScreen) => {
   await pressControl(page, 'Save');
   await captureScreen('studio-saved');
   await pressControl(page, 'Add to shopping list');
+  await pressControl(page, 'Close');
   await captureScreen('shopping-picker-empty');
 });
 

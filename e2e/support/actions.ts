@@ -1,3 +1,7 @@
+import { setTimeout } from 'node:timers/promises';
+
+import { DOUBLE_TAP_INTERVAL_MS } from '@/stores/doubleTaps';
+
 /** Tests start the app's clock on this date, so that seasons do not depend on the day of the run. */
 const TODAY = '2027-05-14';
 
@@ -11,6 +15,8 @@ export function getControl(page, name, role = 'button') {
 }
 
 export async function pressControl(page, name, role = 'button') {
+  // The app ignores a tap on another control at the same point right after the previous tap.
+  await setTimeout(DOUBLE_TAP_INTERVAL_MS);
   await getControl(page, name, role).click();
 }
 

@@ -13,13 +13,15 @@ import { Screen, ScreenFooter } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { navigateBack, navigateToList } from '@/hooks/navigation';
 import { usePlatter } from '@/hooks/platters';
-import { useAddPlattersToList } from '@/hooks/shoppingLists';
+import { useAddPlattersToList, useShoppingLists } from '@/hooks/shoppingLists';
 
 /** The shopping list picker: puts the platters of the link on a new or an existing list. */
 export default function AddToListScreen(): ReactNode {
   const params = useLocalSearchParams<{ platterIds?: string }>();
   const addPlatters = useAddPlattersToList();
-  const [isNamingList, setIsNamingList] = useState(false);
+  const hasNoLists = useShoppingLists().data?.length === 0;
+  // Null until the user opens or closes the sheet. With no list to choose, it starts open.
+  const [isNamingList, setIsNamingList] = useState<boolean | null>(null);
   const platterIds = (params.platterIds ?? '').split(',');
   const firstPlatterQuery = usePlatter(platterIds[0]);
   if (firstPlatterQuery.data === null) return <NotFoundScreen subject="platter" />;
@@ -36,7 +38,7 @@ export default function AddToListScreen(): ReactNode {
     >
       <ScreenHeader title={t('platters.addToList')} onBack={navigateBack} />
       <ListBrowser
-        cardIcon="add-circle-outline"
+        addedPlatterIds={platterIds}
         header={<AppText color="textSecondary">{t('shopping.picker.chooseList', { count })}</AppText>}
         emptyState={
           <MessageState
@@ -47,7 +49,7 @@ export default function AddToListScreen(): ReactNode {
         }
         onPress={(listId) => addPlatters({ listId, platterIds }, () => navigateToList(listId))}
       />
-      {isNamingList && <NewListSheet platterIds={platterIds} onClose={() => setIsNamingList(false)} />}
+      {(isNamingList ?? hasNoLists) && <NewListSheet platterIds={platterIds} onClose={() => setIsNamingList(false)} />}
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import { NewListSheet } from '@/components/shopping/NewListSheet';
 import { Button } from '@/components/ui/Button';
 import { Screen, ScreenFooter } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { hasSource } from '@/domain/shopping/shoppingList';
 import { navigateBack } from '@/hooks/navigation';
 import { useAddPlattersToList, useShoppingList } from '@/hooks/shoppingLists';
 import { useIdSelection } from '@/hooks/useIdSelection';
@@ -36,13 +37,17 @@ export default function ChoosePlattersScreen(): ReactNode {
     <Screen footer={count > 0 && <ScreenFooter>{confirmButton}</ScreenFooter>}>
       <ScreenHeader title={t('shopping.choosePlatters')} onBack={navigateBack} />
       <PlatterBrowser
-        renderPlatter={(platter) => (
-          <PlatterCard
-            platter={platter}
-            isSelected={platterIds.includes(platter.id)}
-            onPress={() => toggleId(platter.id)}
-          />
-        )}
+        renderPlatter={(platter) =>
+          listQuery.data && hasSource(listQuery.data.list, platter.id) ? (
+            <PlatterCard platter={platter} isSelected disabled />
+          ) : (
+            <PlatterCard
+              platter={platter}
+              isSelected={platterIds.includes(platter.id)}
+              onPress={() => toggleId(platter.id)}
+            />
+          )
+        }
       />
       {isNamingList && <NewListSheet platterIds={platterIds} onClose={() => setIsNamingList(false)} />}
     </Screen>

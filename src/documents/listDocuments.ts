@@ -2,8 +2,9 @@ import { html } from 'hono/html';
 import { t } from 'i18next';
 
 import { getFruit } from '@/domain/fruit';
+import type { Units } from '@/domain/platter';
 import { calculateItemsCost, getItemsToBuy } from '@/domain/shopping/items';
-import type { ShoppingList } from '@/domain/shopping/shoppingList';
+import type { FruitItem, ShoppingList } from '@/domain/shopping/shoppingList';
 import { describeUnpricedFruit, formatList, joinDetails } from '@/i18n/phrases';
 
 import type { DocumentContext } from './documentContext';
@@ -11,16 +12,36 @@ import { renderPage } from './page';
 
 type ListLine = { name: string; quantity: string; size: string | null; checked: boolean };
 
-function buildListLines(list: ShoppingList, { fruitsById, formatters }: DocumentContext): ListLine[] {
-  return getItemsToBuy(list.items).map((item) => {
-    const { quantityUnits, checked } = item;
-    if (item.kind === 'text')
-      return { name: item.name, quantity: formatters.formatNumber(quantityUnits), size: null, checked };
+function buildFruitLine(item: FruitItem, units: Units, { fruitsById, formatters }: DocumentContext): ListLine {
+  const { unitLabel, unitWeightG, quantityUnits, increaseUnits, checked } = item;
+  const { name, countNoun } = getFruit(fruitsById, item.fruitId);
+  const total = formatters.formatUnitCount(quantityUnits, { unitLabel, countNoun });
 
-    const { name, countNoun } = getFruit(fruitsById, item.fruitId);
-    const quantity = formatters.formatUnitCount(quantityUnits, { unitLabel: item.unitLabel, countNoun });
-    return { name, quantity, size: formatters.formatUnitSize(item, list.units), checked };
-  });
+  return {
+    name,
+    quantity:
+      increaseUnits > 0
+        ? t('shopping.increaseOfTotal', { increase: formatters.formatNumber(increaseUnits), total })
+        : total,
+    size:
+      unitLabel === 'each'
+        ? formatters.formatUnitSize(item, units)
+        : t('shopping.packSize', { weight: formatters.formatWeight(unitWeightG, units) }),
+    checked,
+  };
+}
+
+function buildListLines(list: ShoppingList, context: DocumentContext): ListLine[] {
+  return getItemsToBuy(list.items).map((item) =>
+    item.kind === 'fruit'
+      ? buildFruitLine(item, list.units, context)
+      : {
+          name: item.name,
+          quantity: context.formatters.formatNumber(item.quantityUnits),
+          size: null,
+          checked: item.checked,
+        },
+  );
 }
 
 /** "Total $24.90 · 2 fruits not priced", or null while nothing has a price. */

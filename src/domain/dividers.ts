@@ -10,11 +10,10 @@ export type Divider = { beforeIndex: number | null; afterIndex: number | null };
 /** How many points a divider can move; a positive delta is clockwise. */
 export type DividerRange = { minDeltaPct: number; maxDeltaPct: number };
 
-/** Returns null for a single zone that fills the ring. */
-export function findDivider(shares: number[], zoneIndex: number, edge: ZoneEdge): Divider | null {
-  const hasBarePlate = calculateUnallocatedPct(shares) > 0;
+/** A lone zone borders the bare plate, even when it fills the ring. */
+export function findDivider(shares: number[], zoneIndex: number, edge: ZoneEdge): Divider {
+  const hasBarePlate = shares.length === 1 || calculateUnallocatedPct(shares) > 0;
   const lastIndex = shares.length - 1;
-  if (lastIndex === 0 && !hasBarePlate) return null;
 
   if (edge === 'start') {
     const wrappedIndex = hasBarePlate ? null : lastIndex;

@@ -2,9 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { useEffect, useId, useRef } from 'react';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '@/stores/doubleTaps';
 import { dismissFailure, showFailure } from '@/stores/snackbar';
-
-import { DOUBLE_TAP_INTERVAL_MS } from './useDoubleTapGuard';
 
 export type Action<Input = void, Result = void> = (input: Input, onSuccess?: (result: Result) => void) => void;
 

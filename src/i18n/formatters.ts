@@ -19,7 +19,6 @@ export type Formatters = {
   formatPrices: (prices: Price[]) => string;
   /** "Today", "Yesterday", "Dec 19", or with the year when it is not the current one. */
   formatDay: (timestamp: string, today: Date) => string;
-  formatShortDate: (date: Date) => string;
   formatDateTime: (timestamp: string) => string;
 };
 
@@ -58,7 +57,6 @@ export function createFormatters(languageTag: string): Formatters {
       t(`unitLabels.${unitLabel}.size`, { weight: formatWeight(unitWeightG, units) }),
     formatPrices: (prices) => prices.map(formatPrice).join(' + '),
     formatDay,
-    formatShortDate: (date) => dayFormat.format(date),
     formatDateTime: (timestamp) =>
       new Date(timestamp).toLocaleString(languageTag, {
         ...dayOptions,

@@ -99,7 +99,6 @@ test('Back dismisses the question of Recalculate and changes nothing', async () 
 test('Back goes from a new list to the list of lists', async () => {
   await launchApp({ platters: [GARDEN_PARTY] });
   await chooseMenuItem('Garden party', 'Add to shopping list');
-  await pressButton('New list');
   await submitName('Saturday market', 'Create list');
 
   await pressAndroidBack();

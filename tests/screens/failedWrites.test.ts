@@ -76,7 +76,6 @@ describe('in My Platters', () => {
 
   async function createList() {
     await chooseMenuItem('Garden party', 'Add to shopping list');
-    await pressButton('New list');
     await submitName('Saturday market', 'Create list');
   }
 

@@ -196,10 +196,21 @@ describe('selection', () => {
     await pressCheckbox('Office lunch');
 
     await pressButton('Add to shopping list');
-    await pressButton('New list');
     await pressButton('Create list');
 
     expect(getHeading('Shopping, Nov 14')).toBeOnTheScreen();
     expect(getItemNames()).toEqual(['Red grapes', 'Kiwi', 'Oranges']);
   });
+});
+
+test('the selection survives going back from the list picker', async () => {
+  await launchApp({ platters: [buildPlatter()] });
+  await pressButton('Select');
+  await pressCheckbox(/^Garden party/);
+  await pressButton('Add to shopping list');
+
+  await pressButton('Close');
+  await pressButton('Back');
+
+  expect(getHeading('1 selected')).toBeOnTheScreen();
 });

@@ -117,3 +117,12 @@ test('removing a deleted platter from the list takes its fruit off', async () =>
   expect(getItemNames()).toEqual(['Red grapes', 'Oranges']);
   expect(screen.queryByText('source removed')).not.toBeOnTheScreen();
 });
+
+test('the question about manual quantities shows what the edited platter needs', async () => {
+  await launchOutdatedList({ guestCount: 20 });
+  await pressButton('Kiwi quantity: increase');
+
+  await pressLastButton('Recalculate');
+
+  expect(screen.getByText('Kiwi: yours 9, need 15')).toBeOnTheScreen();
+});

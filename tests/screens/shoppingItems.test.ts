@@ -33,6 +33,12 @@ describe('checking', () => {
     expect(getCheckbox('Kiwi')).not.toBeChecked();
   });
 
+  test('quick taps on two different rows check both', async () => {
+    await pressRapidly([getCheckbox('Kiwi'), getCheckbox('Red grapes')], { isAtOnePoint: false });
+
+    expect(screen.getAllByRole('checkbox', { checked: true }).length).toBe(2);
+  });
+
   test('a scroll that starts on a row checks nothing', async () => {
     await startScrollOn(getCheckbox('Kiwi'));
 

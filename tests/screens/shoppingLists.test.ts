@@ -15,13 +15,12 @@ import { getButton, getHeading, getItemNames, getItemTexts, getTextGroup, getTex
 
 const PLATTERS = [GARDEN_PARTY, OFFICE_LUNCH];
 
-test('a fresh install reaches a shopping list in five taps', async () => {
+test('a fresh install reaches a shopping list in four taps', async () => {
   await launchApp();
 
   await pressButton('From template');
   await pressButton('Holiday');
   await pressButton('Add to shopping list');
-  await pressButton('New list');
   await pressButton('Create list');
 
   expect(getItemNames()).toEqual(['Pomegranate', 'Pears', 'Persimmons', 'Red grapes', 'Oranges', 'Kiwi']);
@@ -70,7 +69,7 @@ describe('the list of lists', () => {
     await doubleTapButton('Create list');
     await pressButton('Back');
 
-    expect(screen.getAllByText('Shopping, Nov 14').length).toBe(1);
+    expect(screen.getAllByText('Garden party').length).toBe(1);
   });
 
   test('appears after a second press on the Shopping tab', async () => {
@@ -128,6 +127,15 @@ describe('the platters of a list', () => {
     expect(getItemTexts('Red grapes')).toEqual(['Red grapes', '500 g bunches', '2', 'Garden party, Office lunch']);
   });
 
+  test('the picker marks a list that already holds the platter', async () => {
+    await launchList();
+    await pressTab('My Platters');
+
+    await chooseMenuItem('Garden party', 'Add to shopping list');
+
+    expect(getTexts(getButton('Weekend shop'))).toContain('Already on this list');
+  });
+
   test('adding the same platter again changes nothing', async () => {
     await launchList();
 
@@ -177,7 +185,7 @@ describe('"Share list"', () => {
     await pressButton('Share list');
 
     expect(services.sharing.shareText).toHaveBeenCalledWith(
-      'Weekend shop\n\n☐ Red grapes: 2 bunches (500 g bunches)\n☑ Oranges: 3 oranges (about 210 g each)\n☐ Mint: 1',
+      'Weekend shop\n\n☐ Red grapes: 2 bunches (500 g each)\n☑ Oranges: 3 oranges (about 210 g each)\n☐ Mint: 1',
     );
   });
 

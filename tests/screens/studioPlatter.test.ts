@@ -173,7 +173,7 @@ describe('Save', () => {
 
     await pressLastButton('Add to shopping list');
 
-    expect(getHeading('Start your first list')).toBeOnTheScreen();
+    expect(getHeading('Name your list')).toBeOnTheScreen();
   });
 
   test('stores one platter for a double tap', async () => {
@@ -203,7 +203,6 @@ describe('Save', () => {
     await typeStepperValue('Guests: 10', '24');
 
     await pressButton('Add to shopping list');
-    await pressButton('New list');
     await pressButton('Create list');
 
     expect(getButton('Red grapes quantity: 4')).toBeOnTheScreen();

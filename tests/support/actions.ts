@@ -7,8 +7,16 @@ import { advanceTime, flushUpdates } from './timers';
 
 const RAPID_PRESS_INTERVAL_MS = 50;
 
+let tapPointCount = 0;
+
+/** Each event is at a new point on the screen. */
+function createPressEvent() {
+  tapPointCount += 1;
+  return { nativeEvent: { pageX: 0, pageY: 100 * tapPointCount } };
+}
+
 export async function pressElement(element) {
-  fireEvent.press(element);
+  fireEvent.press(element, createPressEvent());
   await flushUpdates();
 }
 
@@ -34,9 +42,10 @@ export function pressTab(name) {
 }
 
 /** Presses each element in turn, faster than the double-tap interval. */
-export async function pressRapidly(elements) {
+export async function pressRapidly(elements, { isAtOnePoint = true } = {}) {
+  const firstEvent = createPressEvent();
   for (const element of elements) {
-    fireEvent.press(element);
+    fireEvent.press(element, isAtOnePoint ? firstEvent : createPressEvent());
     await advanceTime(RAPID_PRESS_INTERVAL_MS);
   }
   await flushUpdates();

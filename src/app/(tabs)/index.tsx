@@ -1,4 +1,4 @@
-import { router, useIsFocused } from 'expo-router';
+import { router, useIsFocused, usePathname } from 'expo-router';
 import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
 
@@ -29,13 +29,9 @@ export default function MyPlattersScreen(): ReactNode {
     clearIds();
   }
 
-  function addSelectionToList(): void {
-    navigateToListPicker(selectedIds);
-    stopSelecting();
-  }
-
-  // Erasing all data can remove the selected platters.
-  if (isSelecting && !hasPlatters) stopSelecting();
+  // The selection survives a visit to the list picker. It ends once the platters are on a list, or were erased.
+  const isShoppingTabOpen = usePathname().startsWith('/shopping');
+  if (isSelecting && (isShoppingTabOpen || !hasPlatters)) stopSelecting();
 
   useBackHandler(stopSelecting, useIsFocused() && isSelecting);
 
@@ -49,7 +45,7 @@ export default function MyPlattersScreen(): ReactNode {
               icon="cart-outline"
               label={t('platters.addToList')}
               disabled={selectedIds.length === 0}
-              onPress={addSelectionToList}
+              onPress={() => navigateToListPicker(selectedIds)}
             />
           </ScreenFooter>
         )

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { t } from 'i18next';
-import { useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, type FlatList } from 'react-native';
+import { type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Fruit } from '@/domain/fruit';
 import { filterFruits } from '@/domain/fruitFilter';
@@ -29,18 +29,12 @@ type Props = { fruits: Fruit[]; session: CatalogSession };
 export function FruitCatalog({ fruits, session: { mode, zoneId, month, pickFruit } }: Props): ReactNode {
   const { region } = useSettings();
   const { columnCount, cellWidth } = useGridLayout();
-  const listRef = useRef<FlatList<Fruit>>(null);
-  const scrollOffset = useRef(0);
   const filter = useCatalogFilter(mode);
   const updateFilter = useUpdateCatalogFilter(mode);
 
   const matchingFruits = filterFruits(fruits, { ...filter, inSeasonMonth: filter.isInSeasonOnly ? month : null });
   const countText = t('fruits.count', { count: matchingFruits.length });
   useAnnouncement(countText);
-
-  useEffect(() => {
-    if (scrollOffset.current > 0) listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filter]);
 
   function openFruit(fruitId: string): void {
     router.navigate({ pathname: '/fruit/[fruitId]', params: { fruitId, zoneId } });
@@ -71,15 +65,12 @@ export function FruitCatalog({ fruits, session: { mode, zoneId, month, pickFruit
       ) : (
         <CardList
           key={columnCount}
-          ref={listRef}
+          filter={filter}
           data={matchingFruits}
           // Keyed by position, so that a keystroke updates the cards in view and does not mount new ones.
           keyExtractor={(_fruit, index) => String(index)}
           numColumns={columnCount}
           columnWrapperStyle={columnCount > 1 && layout.stack}
-          onScroll={({ nativeEvent }) => {
-            scrollOffset.current = nativeEvent.contentOffset.y;
-          }}
           initialNumToRender={INITIAL_ROW_COUNT}
           renderItem={({ item }) => (
             <FruitCard fruit={item} month={month} width={cellWidth} onOpen={openFruit} onPick={pickFruit} />

@@ -25,6 +25,7 @@ function FilteredPlatters({ renderPlatter, isEdgeToEdge }: Props): ReactNode {
             <NoMatchState title={t('platters.noMatch')} onClear={() => setFilter(EMPTY_PLATTER_FILTER)} />
           ) : (
             <CardList
+              filter={filter}
               data={platters}
               renderItem={({ item }) => renderPlatter(item)}
               onEndReached={query.loadNextPage}

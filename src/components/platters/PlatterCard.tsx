@@ -20,13 +20,14 @@ type Props = {
   platter: Platter;
   /** Makes the card a checkbox. */
   isSelected?: boolean;
+  disabled?: boolean;
   onPress?: () => void;
   onLongPress?: () => void;
   /** Icon buttons along the card's trailing edge. */
   children?: ReactNode;
 };
 
-export function PlatterCard({ platter, isSelected, onPress, onLongPress, children }: Props): ReactNode {
+export function PlatterCard({ platter, isSelected, disabled, onPress, onLongPress, children }: Props): ReactNode {
   const { formatDay } = useFormatters();
   const { isNarrow, isSingleColumn } = useLayoutClass();
   const sizeText = describePlatterSize(platter);
@@ -39,6 +40,7 @@ export function PlatterCard({ platter, isSelected, onPress, onLongPress, childre
         role={isSelected === undefined ? 'button' : 'checkbox'}
         aria-checked={isSelected}
         aria-label={joinDetails(platter.name, sizeText, occasionText, dateText)}
+        disabled={disabled}
         onPress={onPress}
         onLongPress={onLongPress}
         style={[styles.card, !isSingleColumn && layout.row]}

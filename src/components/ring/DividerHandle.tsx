@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -50,13 +50,6 @@ export function DividerHandle({
 }: Props): ReactNode {
   const styles = useStyles();
   const drag = useSharedValue<Drag | null>(null);
-
-  // A lone zone that is dragged to 100% loses its handles, and an unmounted gesture is never finalized.
-  const endActiveDrag = useEffectEvent(() => {
-    if (drag.get()) onDragEnd();
-  });
-  useEffect(() => () => endActiveDrag(), []);
-
   const orbitRadius = (RIM_RADIUS * ringSize) / 2;
 
   // With no minimum distance, this gesture activates before the scroll view's and cancels it.

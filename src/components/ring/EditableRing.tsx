@@ -1,18 +1,12 @@
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, type TapGestureHandlerEventPayload } from 'react-native-gesture-handler';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { calculateDividerRange, findDivider, type ZoneEdge } from '@/domain/dividers';
 import { type Zone } from '@/domain/platter';
-import {
-  calculateFullTurnPct,
-  calculateZoneArcs,
-  FULL_TURN,
-  RING_INNER_RADIUS,
-  type Point,
-} from '@/domain/ringGeometry';
+import { calculateFullTurnPct, calculateZoneArcs, FULL_TURN, RING_INNER_RADIUS } from '@/domain/ringGeometry';
 import { findZoneIndexAtPoint } from '@/domain/ringHitTest';
 import { getFruitIds, getShares, isZoneOutOfSeason } from '@/domain/zones';
 import { useFruitsById } from '@/hooks/fruits';
@@ -21,6 +15,7 @@ import { useDraftMonth } from '@/hooks/today';
 import { useDividerDrag } from '@/hooks/useDividerDrag';
 import { useZoneFruit } from '@/hooks/zones';
 import { formatFruitList, formatZoneName } from '@/i18n/phrases';
+import { acceptTap } from '@/stores/doubleTaps';
 import { MOTION_DURATION_MS } from '@/theme/tokens';
 
 import { DividerHandle } from './DividerHandle';
@@ -69,7 +64,8 @@ export function EditableRing({ size }: { size: number }): ReactNode {
   const selectedIndex = zones.findIndex((zone) => zone.id === selectedZoneId);
   const hasSelection = selectedIndex !== -1;
 
-  function selectZoneAt({ x, y }: Point): void {
+  function selectZoneAt({ x, y, absoluteX, absoluteY }: TapGestureHandlerEventPayload): void {
+    if (!acceptTap({ targetId: 'ring', x: absoluteX, y: absoluteY })) return;
     const zoneIndex = findZoneIndexAtPoint(shares, { x: (2 * x) / size - 1, y: (2 * y) / size - 1 });
     if (zoneIndex === null) clearSelection();
     else openZonePanel(zones[zoneIndex].id);
@@ -78,18 +74,16 @@ export function EditableRing({ size }: { size: number }): ReactNode {
   function renderHandle(edge: ZoneEdge): ReactNode {
     const divider = findDivider(shares, selectedIndex, edge);
     return (
-      divider && (
-        <DividerHandle
-          edge={edge}
-          angle={arcs[selectedIndex][`${edge}Angle`] + rotationAngle}
-          ringSize={size}
-          fullTurnPct={fullTurnPct}
-          range={calculateDividerRange(shares, divider)}
-          onDragStart={() => startDrag(divider)}
-          onDragStep={stepDrag}
-          onDragEnd={endDrag}
-        />
-      )
+      <DividerHandle
+        edge={edge}
+        angle={arcs[selectedIndex][`${edge}Angle`] + rotationAngle}
+        ringSize={size}
+        fullTurnPct={fullTurnPct}
+        range={calculateDividerRange(shares, divider)}
+        onDragStart={() => startDrag(divider)}
+        onDragStep={stepDrag}
+        onDragEnd={endDrag}
+      />
     );
   }
 

@@ -6,7 +6,6 @@ import type { SourceStatus } from '@/domain/shopping/contributions';
 import { calculateListProgress, setItemChecked } from '@/domain/shopping/items';
 import type { ShoppingItem, ShoppingList } from '@/domain/shopping/shoppingList';
 import { useUpdateShoppingItem } from '@/hooks/shoppingLists';
-import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { playConfirmHaptic } from '@/services/haptics';
 
 import { ItemRow } from './ItemRow';
@@ -75,18 +74,14 @@ type Props = {
 
 export function ItemList({ list: { id: listId, items, units }, sources, onOpenItem, onAddItem }: Props): ReactNode {
   const updateItem = useUpdateShoppingItem(listId);
-  const runUnlessDoubleTap = useDoubleTapGuard();
   const openItems = items.filter((item) => !item.checked);
   const checkedItems = items.filter((item) => item.checked);
   const { isFinished } = calculateListProgress(items);
   const hasStatusRow = isFinished || items.length === 0;
 
   function toggleItem({ id: itemId, checked }: ShoppingItem): void {
-    // The second tap of a double tap would land on the row that slid into this position.
-    runUnlessDoubleTap(() => {
-      playConfirmHaptic();
-      updateItem({ itemId, updateItem: (item) => setItemChecked(item, !checked) });
-    });
+    playConfirmHaptic();
+    updateItem({ itemId, updateItem: (item) => setItemChecked(item, !checked) });
   }
 
   const rowProps = { units, sources, onToggle: toggleItem, onUpdate: updateItem, onOpen: onOpenItem };

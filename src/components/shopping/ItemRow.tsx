@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Units } from '@/domain/platter';
 import type { SourceStatus } from '@/domain/shopping/contributions';
 import { setItemQuantity } from '@/domain/shopping/items';
-import { MAX_MANUAL_QUANTITY, type FruitItem, type ShoppingItem } from '@/domain/shopping/shoppingList';
+import { MAX_MANUAL_QUANTITY, type ShoppingItem } from '@/domain/shopping/shoppingList';
 import { useFruitsById } from '@/hooks/fruits';
 import { useFormatters } from '@/hooks/runtime';
 import type { ItemUpdate } from '@/hooks/shoppingLists';
@@ -13,43 +13,16 @@ import { useLayoutClass } from '@/hooks/useLayoutClass';
 import { formatItemName } from '@/i18n/phrases';
 import { SPACING } from '@/theme/tokens';
 
+import { FruitItemNotes } from './FruitItemNotes';
 import { FruitImage } from '../fruits/FruitImage';
 import { AppText } from '../ui/AppText';
 import { CheckMark } from '../ui/CheckMark';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Stepper } from '../ui/Stepper';
-import { Tag } from '../ui/Tag';
 import { Touchable } from '../ui/Touchable';
 
 const IMAGE_SIZE = 38;
-
-/** The platters that need the fruit, and the item's status tags. */
-function FruitItemNotes({ item, sources }: { item: FruitItem; sources: SourceStatus[] }): ReactNode {
-  const { formatNumber } = useFormatters();
-  const itemPlatterIds = new Set(item.sources.map((source) => source.platterId));
-  const itemSources = sources.filter((source) => itemPlatterIds.has(source.platterId));
-
-  return (
-    <View style={styles.notes}>
-      <AppText variant="caption" color="textSecondary" numberOfLines={2} style={layout.shrink}>
-        {itemSources.map((source) => source.platterName).join(', ') || t('shopping.noSource')}
-      </AppText>
-      {itemSources.some((source) => source.isRemoved) && <Tag tone="warning" label={t('shopping.sourceRemoved')} />}
-      {item.increaseUnits > 0 && (
-        <Tag tone="warning" label={t('shopping.increase', { quantity: formatNumber(item.increaseUnits) })} />
-      )}
-      {item.isManual && (
-        <View style={layout.wrappingRow}>
-          <Tag label={t('shopping.manual')} />
-          <AppText variant="caption" color="textSecondary">
-            {t('shopping.computed', { quantity: formatNumber(item.computedUnits) })}
-          </AppText>
-        </View>
-      )}
-    </View>
-  );
-}
 
 type Props = {
   item: ShoppingItem;
@@ -141,12 +114,4 @@ const styles = StyleSheet.create({
   summary: { flexGrow: 1, flexBasis: 104, justifyContent: 'center' },
   fullWidth: { flexBasis: '100%' },
   struckThrough: { textDecorationLine: 'line-through' },
-  notes: {
-    width: '100%',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACING.sm,
-    rowGap: 2,
-  },
 });

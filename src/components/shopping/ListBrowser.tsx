@@ -4,12 +4,16 @@ import { useShoppingLists } from '@/hooks/shoppingLists';
 
 import { ListCard } from './ListCard';
 import { CardList } from '../ui/CardList';
-import type { IconName } from '../ui/Icon';
 import { QueryBoundary } from '../ui/QueryBoundary';
 
-type Props = { cardIcon: IconName; header?: ReactElement; emptyState: ReactNode; onPress: (listId: string) => void };
+type Props = {
+  addedPlatterIds?: string[];
+  header?: ReactElement;
+  emptyState: ReactNode;
+  onPress: (listId: string) => void;
+};
 
-export function ListBrowser({ cardIcon, header, emptyState, onPress }: Props): ReactNode {
+export function ListBrowser({ addedPlatterIds, header, emptyState, onPress }: Props): ReactNode {
   const query = useShoppingLists();
   return (
     <QueryBoundary query={query}>
@@ -20,7 +24,9 @@ export function ListBrowser({ cardIcon, header, emptyState, onPress }: Props): R
           <CardList
             data={lists}
             keyExtractor={({ list }) => list.id}
-            renderItem={({ item }) => <ListCard listWithPlatters={item} icon={cardIcon} onPress={onPress} />}
+            renderItem={({ item }) => (
+              <ListCard listWithPlatters={item} addedPlatterIds={addedPlatterIds} onPress={onPress} />
+            )}
             ListHeaderComponent={header}
             onEndReached={query.loadNextPage}
           />

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { findListChange } from '@/domain/shopping/contributions';
 import { calculateListProgress, getItemsToBuy } from '@/domain/shopping/items';
-import { isFruitItem, type ListWithPlatters } from '@/domain/shopping/shoppingList';
+import { hasSource, isFruitItem, type ListWithPlatters } from '@/domain/shopping/shoppingList';
 import { useFruitsById } from '@/hooks/fruits';
 import { useFormatters } from '@/hooks/runtime';
 import { useToday } from '@/hooks/today';
@@ -15,14 +15,19 @@ import { SPACING } from '@/theme/tokens';
 import { FruitImage } from '../fruits/FruitImage';
 import { AppText } from '../ui/AppText';
 import { TouchableCard } from '../ui/Card';
-import { Icon, type IconName } from '../ui/Icon';
+import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Tag } from '../ui/Tag';
 
-type Props = { listWithPlatters: ListWithPlatters; icon: IconName; onPress: (listId: string) => void };
+type Props = {
+  listWithPlatters: ListWithPlatters;
+  /** In the list picker, the platters that a press adds. */
+  addedPlatterIds?: string[];
+  onPress: (listId: string) => void;
+};
 
-export const ListCard = memo(function ListCard({ listWithPlatters, icon, onPress }: Props): ReactNode {
+export const ListCard = memo(function ListCard({ listWithPlatters, addedPlatterIds, onPress }: Props): ReactNode {
   const { formatDay } = useFormatters();
   const maxImageCount = useLayoutClass().isNarrow ? 4 : 6;
   const { list } = listWithPlatters;
@@ -32,11 +37,13 @@ export const ListCard = memo(function ListCard({ listWithPlatters, icon, onPress
   const { itemCount, checkedCount } = calculateListProgress(list.items);
   const progressText = t('shopping.checkedCount', { checkedCount, itemCount });
   const details = joinDetails(progressText, formatDay(list.createdAt, useToday()));
+  const isAlreadyListed = addedPlatterIds?.every((platterId) => hasSource(list, platterId));
+  const listedText = isAlreadyListed && t('shopping.alreadyListed');
   const fruitItems = getItemsToBuy(list.items).filter(isFruitItem);
 
   return (
     <TouchableCard
-      aria-label={joinDetails(list.name, details, changeText)}
+      aria-label={joinDetails(list.name, details, listedText, changeText)}
       onPress={() => onPress(list.id)}
       style={styles.card}
     >
@@ -49,7 +56,10 @@ export const ListCard = memo(function ListCard({ listWithPlatters, icon, onPress
             {details}
           </AppText>
         </View>
-        <Icon name={icon} color="textSecondary" />
+        <Icon
+          name={addedPlatterIds && !isAlreadyListed ? 'add-circle-outline' : 'chevron-forward'}
+          color="textSecondary"
+        />
       </View>
       <View style={styles.images}>
         {fruitItems.slice(0, maxImageCount).map((item) => (
@@ -58,9 +68,10 @@ export const ListCard = memo(function ListCard({ listWithPlatters, icon, onPress
         {fruitItems.length > maxImageCount && <Tag label={`+${fruitItems.length - maxImageCount}`} />}
       </View>
       <ProgressBar fraction={itemCount === 0 ? 0 : checkedCount / itemCount} label={progressText} />
-      {changeText && (
-        <View style={layout.alignStart}>
-          <Tag tone="warning" icon="refresh" label={changeText} />
+      {(listedText || changeText) && (
+        <View style={layout.wrappingRow}>
+          {listedText && <Tag icon="checkmark" label={listedText} />}
+          {changeText && <Tag tone="warning" icon="refresh" label={changeText} />}
         </View>
       )}
     </TouchableCard>

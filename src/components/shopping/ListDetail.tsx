@@ -5,7 +5,8 @@ import { View } from 'react-native';
 
 import { recalculateList } from '@/domain/shopping/consolidation';
 import { findListChange, getSourceStatuses } from '@/domain/shopping/contributions';
-import { isFruitItem, type ListWithPlatters } from '@/domain/shopping/shoppingList';
+import { getManualItems } from '@/domain/shopping/items';
+import { type ListWithPlatters } from '@/domain/shopping/shoppingList';
 import { useFruitsById } from '@/hooks/fruits';
 import { navigateToLists } from '@/hooks/navigation';
 import { useUpdateShoppingList } from '@/hooks/shoppingLists';
@@ -16,9 +17,8 @@ import { FruitItemSheet } from './FruitItemSheet';
 import { ItemList } from './ItemList';
 import { ListHero } from './ListHero';
 import { ListMenu } from './ListMenu';
+import { ManualQuantitiesDialog } from './ManualQuantitiesDialog';
 import { NewTextItemSheet, TextItemSheet } from './TextItemSheet';
-import { Button } from '../ui/Button';
-import { Dialog } from '../ui/Dialog';
 import { layout } from '../ui/layout';
 import { Notice } from '../ui/Notice';
 import { ScreenScrollView } from '../ui/Screen';
@@ -33,7 +33,7 @@ export function ListDetail({ list, platters }: ListWithPlatters): ReactNode {
 
   const sources = getSourceStatuses(list.sources, platters);
   const change = findListChange({ list, platters }, useFruitsById());
-  const manualItemCount = list.items.filter((item) => isFruitItem(item) && item.isManual).length;
+  const hasManualItems = getManualItems(list.items).length > 0;
   const openItem = list.items.find((item) => item.id === openItemId);
   const closeItem = (): void => setOpenItemId(null);
   const closeQuestion = (): void => setIsAskingAboutManualItems(false);
@@ -51,7 +51,7 @@ export function ListDetail({ list, platters }: ListWithPlatters): ReactNode {
   const recalculateAction = {
     label: t('shopping.recalculate'),
     onPress: () =>
-      manualItemCount > 0 ? setIsAskingAboutManualItems(true) : runRecalculation({ keepsManualQuantities: true }),
+      hasManualItems ? setIsAskingAboutManualItems(true) : runRecalculation({ keepsManualQuantities: true }),
   };
 
   return (
@@ -81,22 +81,7 @@ export function ListDetail({ list, platters }: ListWithPlatters): ReactNode {
       {openItem?.kind === 'text' && <TextItemSheet listId={list.id} item={openItem} onClose={closeItem} />}
       {isAddingItem && <NewTextItemSheet listId={list.id} onClose={() => setIsAddingItem(false)} />}
       {isAskingAboutManualItems && (
-        <Dialog
-          title={t('shopping.manualQuestion.title')}
-          message={t('shopping.manualQuestion.message', { count: manualItemCount })}
-          onDismiss={closeQuestion}
-        >
-          <Button
-            label={t('shopping.manualQuestion.keep')}
-            onPress={() => runRecalculation({ keepsManualQuantities: true })}
-          />
-          <Button
-            variant="danger"
-            label={t('shopping.manualQuestion.reset')}
-            onPress={() => runRecalculation({ keepsManualQuantities: false })}
-          />
-          <Button variant="secondary" label={t('common.cancel')} onPress={closeQuestion} />
-        </Dialog>
+        <ManualQuantitiesDialog list={list} platters={platters} onChoose={runRecalculation} onCancel={closeQuestion} />
       )}
     </>
   );

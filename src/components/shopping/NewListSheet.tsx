@@ -1,20 +1,23 @@
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 
+import { appendNameSuffix } from '@/domain/names';
 import type { ShoppingList } from '@/domain/shopping/shoppingList';
 import { navigateToList } from '@/hooks/navigation';
-import { useFormatters } from '@/hooks/runtime';
+import { usePlatter } from '@/hooks/platters';
 import { useCreateShoppingList } from '@/hooks/shoppingLists';
-import { useToday } from '@/hooks/today';
 
 import { NameSheet } from '../ui/NameSheet';
 
 type Props = { platterIds: string[]; onClose: () => void };
 
 export function NewListSheet({ platterIds, onClose }: Props): ReactNode {
-  const { formatShortDate } = useFormatters();
-  const today = useToday();
+  const { data: firstPlatter, isError } = usePlatter(platterIds[0]);
   const createList = useCreateShoppingList();
+  if (firstPlatter === undefined && !isError) return null;
+
+  const otherPlatterCount = platterIds.length - 1;
+  const nameSuffix = otherPlatterCount > 0 ? t('shopping.defaultNameSuffix', { otherPlatterCount }) : '';
 
   function openList(list: ShoppingList): void {
     onClose();
@@ -24,7 +27,7 @@ export function NewListSheet({ platterIds, onClose }: Props): ReactNode {
   return (
     <NameSheet
       title={t('shopping.nameTitle')}
-      initialName={t('shopping.defaultName', { date: formatShortDate(today) })}
+      initialName={firstPlatter ? appendNameSuffix(firstPlatter.name, nameSuffix) : ''}
       submitLabel={t('shopping.create')}
       onSubmit={(name) => createList({ name, platterIds }, openList)}
       onClose={onClose}

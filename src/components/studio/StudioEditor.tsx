@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { t } from 'i18next';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
 import { sumShares } from '@/domain/zones';
 import { navigateHome } from '@/hooks/navigation';
@@ -8,6 +8,7 @@ import { useDraft, useDraftActions, useOpenDraft } from '@/hooks/runtime';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useLayoutClass } from '@/hooks/useLayoutClass';
+import { dismissConfirmation } from '@/stores/snackbar';
 
 import { DesignChips } from './DesignChips';
 import { SaveBar } from './SaveBar';
@@ -19,6 +20,7 @@ import { Screen } from '../ui/Screen';
 
 /** Each part subscribes to the fields of the draft that it shows, so an edit renders only what it changes. */
 export function StudioEditor(): ReactNode {
+  const isFocused = useIsFocused();
   const { isShort } = useLayoutClass();
   const { closeZonePanel, requestLeave } = useDraftActions();
   const panelZoneId = useDraft((state) => (state.isZonePanelOpen ? state.selectedZoneId : null));
@@ -26,7 +28,9 @@ export function StudioEditor(): ReactNode {
   const [swapZoneId, setSwapZoneId] = useState<string | null>(null);
 
   useAnnouncement(t('studio.total', { totalPct }));
-  useBackHandler(() => (panelZoneId ? closeZonePanel() : requestLeave(navigateHome)), useIsFocused());
+  useBackHandler(() => (panelZoneId ? closeZonePanel() : requestLeave(navigateHome)), isFocused);
+  // "Saved" and its action belong to the Studio.
+  useEffect(() => (isFocused ? dismissConfirmation : undefined), [isFocused]);
 
   return (
     <Screen isInTabs footer={panelZoneId ? <ZonePanel zoneId={panelZoneId} onSwap={setSwapZoneId} /> : <SaveBar />}>

@@ -25,7 +25,15 @@ import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Sheet } from '../ui/Sheet';
 
-function MixPreview({ design, caption }: { design: PlatterDesign; caption: string }): ReactNode {
+function MixPreview({
+  design,
+  caption,
+  showsCost,
+}: {
+  design: PlatterDesign;
+  caption: string;
+  showsCost: boolean;
+}): ReactNode {
   const { formatWeight, formatPrices } = useFormatters();
   const { isNarrow } = useLayoutClass();
   const fruitsById = useFruitsById();
@@ -40,7 +48,7 @@ function MixPreview({ design, caption }: { design: PlatterDesign; caption: strin
       <AppText variant="caption" color="textSecondary" isCentered>
         {caption}
       </AppText>
-      {cost.totals.length > 0 && (
+      {showsCost && (
         <AppText variant="tag" color="brand" isCentered>
           {joinDetails(formatPrices(cost.totals), describeUnpricedFruit(cost))}
         </AppText>
@@ -61,6 +69,7 @@ export function TrimSheet({ draft, onClose }: Props): ReactNode {
   const optionalFruitIds = fruitIds.filter(
     (fruitId) => droppedFruitIds.includes(fruitId) || keptFruitIds.includes(fruitId),
   );
+  const hasPrices = fruitIds.some((fruitId) => getFruit(fruitsById, fruitId).price);
   const guests = t('common.guestCount', { count: draft.guestCount });
 
   function applyProposal(): void {
@@ -85,9 +94,9 @@ export function TrimSheet({ draft, onClose }: Props): ReactNode {
       }
     >
       <Card style={styles.comparison}>
-        <MixPreview design={draft} caption={t('trim.before')} />
+        <MixPreview design={draft} caption={t('trim.before')} showsCost={hasPrices} />
         <Icon name="arrow-forward" color="action" />
-        <MixPreview design={{ ...draft, zones }} caption={t('trim.after')} />
+        <MixPreview design={{ ...draft, zones }} caption={t('trim.after')} showsCost={hasPrices} />
       </Card>
       {optionalFruitIds.length > 0 && (
         <Card style={layout.tightStack}>

@@ -108,7 +108,7 @@ export function ZoneList({ onSwap }: Props): ReactNode {
         onReorder={({ from, to }) => editZones((zones) => moveZone(zones, from, to))}
         panGesture={reorderGesture}
         onScroll={handleScroll}
-        contentContainerStyle={[useScreenContentStyle(), styles.joinedRows]}
+        contentContainerStyle={[useScreenContentStyle(), styles.content]}
       />
       {isRingScrolledAway && (
         <CompactStudioHero
@@ -120,5 +120,6 @@ export function ZoneList({ onSwap }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  joinedRows: { gap: 0 },
+  // The rows form one card, and the last one can scroll clear of a snackbar.
+  content: { gap: 0, paddingBottom: 72 },
 });

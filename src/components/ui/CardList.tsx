@@ -1,32 +1,57 @@
-import type { ReactNode, Ref } from 'react';
-import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
+import { useScrollToTop } from 'expo-router';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
+
+import { SPACING } from '@/theme/tokens';
 
 import { useScreenContentStyle } from './screenContent';
 
 /** Cards that fill the first screen of a phone. */
 const INITIAL_CARD_COUNT = 5;
 
+function CardSeparator(): ReactNode {
+  return <View style={styles.spaceBelow} />;
+}
+
 type Props<Element> = FlatListProps<Element> & {
-  ref?: Ref<FlatList<Element>>;
   /** For cards that slide past the screen's gutter and so provide their own. */
   isEdgeToEdge?: boolean;
+  /** The list returns to its top when this value changes. */
+  filter?: object;
 };
 
 /** A virtualized column of cards. */
-export function CardList<Element>({ isEdgeToEdge, ...listProps }: Props<Element>): ReactNode {
+export function CardList<Element>({ isEdgeToEdge, filter, ...listProps }: Props<Element>): ReactNode {
+  const listRef = useRef<FlatList<Element>>(null);
+  const scrollOffset = useRef(0);
+  useScrollToTop(listRef);
+
+  useEffect(() => {
+    if (scrollOffset.current > 0) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filter]);
+
   return (
     <FlatList
+      ref={listRef}
       initialNumToRender={INITIAL_CARD_COUNT}
-      maxToRenderPerBatch={2}
-      windowSize={3}
+      maxToRenderPerBatch={3}
+      windowSize={4}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={[useScreenContentStyle(), isEdgeToEdge && styles.edgeToEdge]}
+      onScroll={({ nativeEvent }) => {
+        scrollOffset.current = nativeEvent.contentOffset.y;
+      }}
+      ItemSeparatorComponent={CardSeparator}
+      ListHeaderComponentStyle={styles.spaceBelow}
+      contentContainerStyle={[useScreenContentStyle(), styles.content, isEdgeToEdge && styles.edgeToEdge]}
       {...listProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  // FlatList does not measure a gap between its cells, so separators provide the space.
+  content: { gap: 0 },
+  spaceBelow: { paddingBottom: SPACING.md },
   edgeToEdge: { paddingHorizontal: 0 },
 });

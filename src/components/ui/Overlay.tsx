@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBackHandler } from '@/hooks/useBackHandler';
+import { acceptTap } from '@/stores/doubleTaps';
 import { removeOverlay, setOverlay, useOverlayStore } from '@/stores/overlays';
 import { dismissSnackbar, useSnackbarStore } from '@/stores/snackbar';
 import { createThemedStyles } from '@/theme/theme';
@@ -76,7 +77,15 @@ function VisibleOverlay({ title, children, onDismiss }: Props): ReactNode {
           exiting={FadeOut.duration(MOTION_DURATION_MS)}
           style={[StyleSheet.absoluteFill, styles.scrim]}
         >
-          <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={onDismiss} style={layout.fill} />
+          <Pressable
+            aria-hidden
+            accessible={false}
+            tabIndex={-1}
+            onPress={({ nativeEvent: { pageX, pageY } }) =>
+              acceptTap({ targetId: overlayId, x: pageX, y: pageY }) && onDismiss?.()
+            }
+            style={layout.fill}
+          />
         </Animated.View>
         <KeyboardAvoidingView behavior="padding" style={[styles.content, { paddingTop: insets.top + SPACING.sm }]}>
           {children}

@@ -1,9 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createThemedStyles, useColors, useThemeName } from '@/theme/theme';
-import { RADIUS, SPACING } from '@/theme/tokens';
+import { MOTION_DURATION_MS, RADIUS, SPACING } from '@/theme/tokens';
 import { TEXT_VARIANTS } from '@/theme/typography';
 
 import { AppText, MAX_TEXT_SCALE } from './AppText';
@@ -18,12 +18,20 @@ export type TextFieldProps = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'
   trailing?: ReactNode;
 };
 
-export function TextField({ label, icon, error, trailing, ...inputProps }: TextFieldProps): ReactNode {
+export function TextField({ label, icon, error, trailing, autoFocus, ...inputProps }: TextFieldProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const themeName = useThemeName();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
   useAnnouncement(error);
+
+  useEffect(() => {
+    if (!autoFocus) return;
+    // The field takes the focus, and opens the keyboard, once its sheet has slid in.
+    const timeoutId = setTimeout(() => inputRef.current?.focus(), MOTION_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [autoFocus]);
 
   return (
     <View style={styles.field}>
@@ -35,6 +43,7 @@ export function TextField({ label, icon, error, trailing, ...inputProps }: TextF
       <View style={[layout.tightRow, styles.box, isFocused && styles.focused, error !== undefined && styles.invalid]}>
         {icon && <Icon name={icon} color="textSecondary" />}
         <TextInput
+          ref={inputRef}
           aria-label={label}
           keyboardAppearance={themeName}
           maxFontSizeMultiplier={MAX_TEXT_SCALE}

@@ -10,24 +10,30 @@ const fruitList = updateFirstItem(buildList([brunch, dessert]), { checked: true 
 const list = addTextItem(fruitList, { id: 'mint', name: 'Mint' });
 
 describe('renderListText', () => {
+  test('gives the increase of an item that was partly bought', () => {
+    const increasedList = updateFirstItem(list, { checked: false, increaseUnits: 1 });
+
+    expect(renderListText(increasedList, context)).toContain('☐ Grapes: 1 more, 2 bunches in all (500 g each)');
+  });
+
   test('has the name and one line for each item', () => {
     expect(renderListText(list, context).split('\n')).toEqual([
       'Saturday',
       '',
-      '☑ Grapes: 2 bunches (500 g bunches)',
+      '☑ Grapes: 2 bunches (500 g each)',
       '☐ Kiwi: 10 kiwis (about 100 g each)',
       '☐ Mint: 1',
     ]);
   });
 
   test('uses the units of the list', () => {
-    expect(renderListText({ ...list, units: 'imperial' }, context)).toContain('2 bunches (1 lb 2 oz bunches)');
+    expect(renderListText({ ...list, units: 'imperial' }, context)).toContain('2 bunches (1 lb 2 oz each)');
   });
 
   test('uses the stored unit after the shop unit has changed', () => {
     const caseContext = buildDocumentContext({ unitLabel: 'case', unitWeightG: 4500 });
 
-    expect(renderListText(list, caseContext)).toContain('2 bunches (500 g bunches)');
+    expect(renderListText(list, caseContext)).toContain('2 bunches (500 g each)');
   });
 
   test('omits an item at 0', () => {
@@ -60,7 +66,7 @@ describe('renderListSheet', () => {
 
   test('has a row for each item', () => {
     expect(stripTags(renderListSheet(list, context))).toContain(
-      '✓ Grapes 2 bunches 500 g bunches Kiwi 10 kiwis about 100 g each Mint 1',
+      '✓ Grapes 2 bunches 500 g each Kiwi 10 kiwis about 100 g each Mint 1',
     );
   });
 

@@ -1,7 +1,7 @@
 import { getFruit, type FruitsById } from '../fruit';
 import { sumNumbers } from '../numbers';
 import { calculateCost, type Cost } from '../prices';
-import { isFruitItem, isSameUnit, type ItemSource, type ShoppingItem } from './shoppingList';
+import { isFruitItem, isSameUnit, type FruitItem, type ItemSource, type ShoppingItem } from './shoppingList';
 
 export function setItemQuantity(item: ShoppingItem, quantityUnits: number): ShoppingItem {
   if (quantityUnits === item.quantityUnits) return item;
@@ -26,6 +26,10 @@ export function sumEdibleWeightMg(sources: ItemSource[]): number {
 
 export function getItemsToBuy(items: ShoppingItem[]): ShoppingItem[] {
   return items.filter((item) => item.quantityUnits > 0);
+}
+
+export function getManualItems(items: ShoppingItem[]): FruitItem[] {
+  return items.filter(isFruitItem).filter((item) => item.isManual);
 }
 
 export type ListProgress = { itemCount: number; checkedCount: number; isFinished: boolean };

@@ -47,6 +47,10 @@ export function isTextItem(item: ShoppingItem): item is TextItem {
   return item.kind === 'text';
 }
 
+export function hasSource(list: ShoppingList, platterId: string): boolean {
+  return list.sources.some((source) => source.platterId === platterId);
+}
+
 export function isSameUnit(first: PurchaseUnit, second: PurchaseUnit): boolean {
   return first.unitLabel === second.unitLabel && first.unitWeightG === second.unitWeightG;
 }

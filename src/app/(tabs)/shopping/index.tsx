@@ -22,7 +22,6 @@ export default function ShoppingScreen(): ReactNode {
         <IconButton variant="filled" icon="add" label={t('shopping.new')} onPress={startNewList} />
       </ScreenHeader>
       <ListBrowser
-        cardIcon="chevron-forward"
         onPress={navigateToList}
         emptyState={
           <MessageState
