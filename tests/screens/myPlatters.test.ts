@@ -198,7 +198,7 @@ describe('selection', () => {
     await pressButton('Add to shopping list');
     await pressButton('Create list');
 
-    expect(getHeading('Shopping, Nov 14')).toBeOnTheScreen();
+    expect(getHeading('Garden party + 1 more')).toBeOnTheScreen();
     expect(getItemNames()).toEqual(['Red grapes', 'Kiwi', 'Oranges']);
   });
 });

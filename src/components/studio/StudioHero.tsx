@@ -39,7 +39,7 @@ function ServedWeight({ showsPerGuest }: { showsPerGuest?: boolean }): ReactNode
   const draft = useOpenDraft((openDraft) => openDraft);
   const styles = useStyles();
   const { formatWeight } = useFormatters();
-  const { isSingleColumn } = useLayoutClass();
+  const { isNarrow, isSingleColumn } = useLayoutClass();
   const servedWeightG = calculateServedWeightG(draft, useFruitsById());
   const perGuestText = t('studio.perGuest', { amount: formatWeight(servedWeightG / draft.guestCount, draft.units) });
   const style = isSingleColumn ? styles.fullWidth : layout.fill;
@@ -58,8 +58,13 @@ function ServedWeight({ showsPerGuest }: { showsPerGuest?: boolean }): ReactNode
         {formatWeight(servedWeightG, draft.units)}
       </AppText>
       <AppText variant="caption" color="onHeroSecondary">
-        {joinDetails(t('studio.served'), showsPerGuest && perGuestText)}
+        {joinDetails(t('studio.served'), showsPerGuest && !isNarrow && perGuestText)}
       </AppText>
+      {showsPerGuest && isNarrow && (
+        <AppText variant="caption" color="onHeroSecondary">
+          {perGuestText}
+        </AppText>
+      )}
     </View>
   );
 }

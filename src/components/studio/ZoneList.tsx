@@ -31,7 +31,7 @@ import { SectionHeading } from '../ui/Section';
 const FIRST_FRAME_ROW_COUNT = 2;
 const MIN_RING_SIZE = 150;
 const MAX_RING_SIZE = 400;
-const GUEST_ROW_HEIGHT = 64;
+const GUEST_ROW_HEIGHT = 80;
 
 /** The largest ring that fits the list's viewport, together with the guest row unless the zone panel is open. */
 function calculateRingSize(width: number, height: number, isZonePanelOpen: boolean): number {

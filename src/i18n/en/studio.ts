@@ -9,7 +9,7 @@ export const studio = {
   countedAbove: 'counted above',
   edibleWeight_one: 'on the platter',
   edibleWeight_other: 'in {{count}} zones',
-  emptyRingHint: 'Tap the ring to add your first fruit',
+  emptyRingHint: 'Tap the ring to add fruit',
   emptyZone: 'Empty zone',
   guard: {
     title: 'Save your changes?',
