@@ -21,8 +21,6 @@ import { layout } from '../ui/layout';
 import { NoMatchState } from '../ui/NoMatchState';
 import { SearchField } from '../ui/SearchField';
 
-const INITIAL_ROW_COUNT = 3;
-
 type Props = { fruits: Fruit[]; session: CatalogSession };
 
 /** The searchable grid of the Fruits tab and of picking mode. */
@@ -65,13 +63,12 @@ export function FruitCatalog({ fruits, session: { mode, zoneId, month, pickFruit
       ) : (
         <CardList
           key={columnCount}
-          filter={filter}
+          resultKey={JSON.stringify(filter)}
           data={matchingFruits}
           // Keyed by position, so that a keystroke updates the cards in view and does not mount new ones.
           keyExtractor={(_fruit, index) => String(index)}
           numColumns={columnCount}
           columnWrapperStyle={columnCount > 1 && layout.stack}
-          initialNumToRender={INITIAL_ROW_COUNT}
           renderItem={({ item }) => (
             <FruitCard fruit={item} month={month} width={cellWidth} onOpen={openFruit} onPick={pickFruit} />
           )}

@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { EMPTY_PLATTER_FILTER, type Platter } from '@/domain/platter';
 import { usePlatters } from '@/hooks/platters';
@@ -14,7 +14,7 @@ type Props = { renderPlatter: (platter: Platter) => ReactElement; isEdgeToEdge?:
 
 function FilteredPlatters({ renderPlatter, isEdgeToEdge }: Props): ReactNode {
   const [filter, setFilter] = useState(EMPTY_PLATTER_FILTER);
-  const query = usePlatters(useDeferredValue(filter));
+  const query = usePlatters(filter);
 
   return (
     <>
@@ -25,7 +25,7 @@ function FilteredPlatters({ renderPlatter, isEdgeToEdge }: Props): ReactNode {
             <NoMatchState title={t('platters.noMatch')} onClear={() => setFilter(EMPTY_PLATTER_FILTER)} />
           ) : (
             <CardList
-              filter={filter}
+              resultKey={JSON.stringify([filter, platters[0].id])}
               data={platters}
               renderItem={({ item }) => renderPlatter(item)}
               onEndReached={query.loadNextPage}

@@ -1,5 +1,5 @@
 import { useScrollToTop } from 'expo-router';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useRef, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 
 import { SPACING } from '@/theme/tokens';
@@ -16,26 +16,31 @@ function CardSeparator(): ReactNode {
 type Props<Element> = FlatListProps<Element> & {
   /** For cards that slide past the screen's gutter and so provide their own. */
   isEdgeToEdge?: boolean;
-  /** The list returns to its top when this value changes. */
-  filter?: object;
+  data: Element[];
+  /** Identifies a result. For a new one the list returns to its top and renders the cards in view first. */
+  resultKey?: string;
 };
 
 /** A virtualized column of cards. */
-export function CardList<Element>({ isEdgeToEdge, filter, ...listProps }: Props<Element>): ReactNode {
+export function CardList<Element>({ data, isEdgeToEdge, resultKey = '', ...listProps }: Props<Element>): ReactNode {
+  const columnCount = listProps.numColumns ?? 1;
+  const initialRowCount = Math.ceil(INITIAL_CARD_COUNT / columnCount);
   const listRef = useRef<FlatList<Element>>(null);
   const scrollOffset = useRef(0);
+  const hasPaintedResult = useDeferredValue<string | null>(resultKey, null) === resultKey;
   useScrollToTop(listRef);
 
   useEffect(() => {
     if (scrollOffset.current > 0) listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filter]);
+  }, [resultKey]);
 
   return (
     <FlatList
       ref={listRef}
-      initialNumToRender={INITIAL_CARD_COUNT}
+      data={hasPaintedResult ? data : data.slice(0, initialRowCount * columnCount)}
+      initialNumToRender={initialRowCount}
       maxToRenderPerBatch={3}
-      windowSize={4}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       onScroll={({ nativeEvent }) => {
