@@ -13,7 +13,11 @@ const PAGE_SIZE = 20;
 /** `data` is undefined until the first load finishes. */
 export type QueryResult<Data> = { data: Data | undefined; isError: boolean; refetch: () => void };
 
-export type PagedQueryResult<Element> = QueryResult<Element[]> & { loadNextPage: () => void };
+export type PagedQueryResult<Element> = QueryResult<Element[]> & {
+  /** True while `data` is still the result of the previous query key. */
+  isPlaceholderData: boolean;
+  loadNextPage: () => void;
+};
 
 export type PagedQuery<Element> = UseInfiniteQueryOptions<Element[], Error, Element[], QueryKey, number>;
 
@@ -36,11 +40,11 @@ export function createPagedQuery<Element>(
 }
 
 export function usePagedQuery<Element>(query: PagedQuery<Element>): PagedQueryResult<Element> {
-  const { data, isError, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery(query);
+  const { data, isError, isPlaceholderData, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery(query);
 
   function loadNextPage(): void {
     if (hasNextPage) fetchNextPage({ cancelRefetch: false });
   }
 
-  return { data, isError, refetch, loadNextPage };
+  return { data, isError, isPlaceholderData, refetch, loadNextPage };
 }

@@ -14,7 +14,9 @@ type Props = { renderPlatter: (platter: Platter) => ReactElement; isEdgeToEdge?:
 
 function FilteredPlatters({ renderPlatter, isEdgeToEdge }: Props): ReactNode {
   const [filter, setFilter] = useState(EMPTY_PLATTER_FILTER);
+  const [shownFilter, setShownFilter] = useState(filter);
   const query = usePlatters(filter);
+  if (!query.isPlaceholderData && shownFilter !== filter) setShownFilter(filter);
 
   return (
     <>
@@ -25,7 +27,7 @@ function FilteredPlatters({ renderPlatter, isEdgeToEdge }: Props): ReactNode {
             <NoMatchState title={t('platters.noMatch')} onClear={() => setFilter(EMPTY_PLATTER_FILTER)} />
           ) : (
             <CardList
-              resultKey={JSON.stringify([filter, platters[0].id])}
+              resultKey={JSON.stringify(shownFilter)}
               data={platters}
               renderItem={({ item }) => renderPlatter(item)}
               onEndReached={query.loadNextPage}
