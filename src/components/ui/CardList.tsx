@@ -40,7 +40,7 @@ export function CardList<Element>({ data, isEdgeToEdge, resultKey = '', ...listP
       data={hasPaintedResult ? data : data.slice(0, initialRowCount * columnCount)}
       initialNumToRender={initialRowCount}
       maxToRenderPerBatch={3}
-      windowSize={3}
+      windowSize={4}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       onScroll={({ nativeEvent }) => {
