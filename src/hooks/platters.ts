@@ -1,4 +1,4 @@
-import { useQuery, type QueryClient } from '@tanstack/react-query';
+import { useIsMutating, useQuery, type QueryClient } from '@tanstack/react-query';
 import { t } from 'i18next';
 
 import type { Database } from '@/db/database';
@@ -63,9 +63,16 @@ export function usePlatter(platterId: string): QueryResult<Platter | null> {
   return { data, isError, refetch };
 }
 
+const SAVE_DRAFT_MUTATION_KEY = ['saveDraft'];
+
+export function useIsSavingDraft(): boolean {
+  return useIsMutating({ mutationKey: SAVE_DRAFT_MUTATION_KEY }) > 0;
+}
+
 export function useSaveDraft(): Action<void, Platter> {
   const runtime = useRuntime();
   return useAction({
+    mutationKey: SAVE_DRAFT_MUTATION_KEY,
     failureText: t('errors.saveFailed'),
     async run() {
       const { draft, actions } = runtime.draftStore.getState();

@@ -13,6 +13,7 @@ type ActionOptions<Input, Result> = {
   failureText?: string;
   /** Ignores a call while the previous one runs or within a double tap of it, so that one record is created. */
   ignoresRepeats?: boolean;
+  mutationKey?: string[];
 };
 
 function runWithRetry(attempt: () => Promise<void>, failure: { text: string; sourceId: string }): void {
@@ -24,11 +25,13 @@ export function useAction<Input = void, Result = void>({
   run,
   failureText,
   ignoresRepeats,
+  mutationKey,
 }: ActionOptions<Input, Result>): Action<Input, Result> {
   const sourceId = useId();
   useEffect(() => () => dismissFailure(sourceId), [sourceId]);
   const repeatWindowEndMs = useRef(-Infinity);
   const { mutateAsync } = useMutation({
+    mutationKey,
     mutationFn: (input: Input) => run(input),
     onError() {
       repeatWindowEndMs.current = -Infinity;

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import type { ReactNode } from 'react';
 
 import { findZoneProblem } from '@/domain/designs';
-import { useSaveDraft } from '@/hooks/platters';
+import { useIsSavingDraft, useSaveDraft } from '@/hooks/platters';
 import { useDraft, useDraftActions } from '@/hooks/runtime';
 import { describeZoneProblem } from '@/i18n/phrases';
 
@@ -12,6 +12,7 @@ import { Notice } from '../ui/Notice';
 
 export function LeaveGuardDialog(): ReactNode {
   const saveDraft = useSaveDraft();
+  const isSaving = useIsSavingDraft();
   const { discardChanges, confirmLeave, cancelLeave } = useDraftActions();
   const draft = useDraft((state) => (state.pendingLeave ? state.draft : null));
   if (!draft) return null;
@@ -37,7 +38,7 @@ export function LeaveGuardDialog(): ReactNode {
         />
       )}
       <Button label={t('common.save')} disabled={problem !== null} onPress={() => saveDraft(undefined, confirmLeave)} />
-      <Button variant="danger" label={t('common.discard')} onPress={discardAndLeave} />
+      <Button variant="danger" label={t('common.discard')} disabled={isSaving} onPress={discardAndLeave} />
       <Button variant="secondary" label={t('common.cancel')} onPress={cancelLeave} />
     </Dialog>
   );
