@@ -83,7 +83,8 @@ const styles = StyleSheet.create({
   tile: { width: '100%' },
   badge: { position: 'absolute', left: 6, bottom: 6 },
   name: { flexDirection: 'row', alignItems: 'center', gap: 5, paddingLeft: 2 },
-  swatch: { width: 9, height: 9, borderRadius: RADIUS.pill },
+  // The outline keeps a dark fruit's color visible on a dark card.
+  swatch: { width: 10, height: 10, borderRadius: RADIUS.pill, borderWidth: 1, borderColor: '#FFFFFF59' },
   pairings: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
   pickButton: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
 });

@@ -54,7 +54,7 @@ function ServedWeight({ showsPerGuest }: { showsPerGuest?: boolean }): ReactNode
 
   return (
     <View accessible style={style}>
-      <AppText variant={showsPerGuest ? 'title' : 'heading'} color="onHero">
+      <AppText variant={showsPerGuest && !isNarrow ? 'title' : 'heading'} color="onHero">
         {formatWeight(servedWeightG, draft.units)}
       </AppText>
       <AppText variant="caption" color="onHeroSecondary">
