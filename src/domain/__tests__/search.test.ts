@@ -2,6 +2,9 @@ import { normalizeSearchText } from '../search';
 
 test.each([
   ['case', 'Sunday BRUNCH', 'sunday brunch'],
+  ['a German sharp s', 'Straße STRASSE', 'strasse strasse'],
+  ['a Turkish dotless and dotted i', 'kırmızı KIRMIZI İncir', 'kirmizi kirmizi incir'],
+  ['a Greek final sigma', 'ΠΑΣ Πάσχα γάμος', 'πασ πασχα γαμοσ'],
   ['precomposed accents', 'Fête de Zoë', 'fete de zoe'],
   ['combining accents', 'Cafe\u0301', 'cafe'],
   ['outer and repeated spaces', '  garden \t\u00a0party ', 'garden party'],

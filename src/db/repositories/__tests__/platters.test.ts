@@ -71,7 +71,7 @@ describe('savePlatter', () => {
   test.each([
     ['underAllocated', ['grape', 90]],
     ['emptyZone', [null, 100]],
-  ])('rejects zones with the problem %s', async (problemKind, share) => {
+  ])('stores no platter whose zones have the problem %s', async (problemKind, share) => {
     const database = await seedPlatters([]);
     const design = buildDesign('brunch', { zones: buildZones([share]) });
 
@@ -98,15 +98,17 @@ test('deleting a platter deletes its zones', async () => {
   expect(await countRows(executeSql, 'zones')).toBe(0);
 });
 
-test('editing and deleting a copy leaves the original unchanged', async () => {
+test.each([
+  ['editing', (database, copy) => savePlatter(database, { ...copy, zones: mixedZones }, JANUARY_3)],
+  ['deleting', (database, copy) => deletePlatter(database, copy.id)],
+])('%s a copy leaves the original unchanged', async (_description, changeCopy) => {
   const database = await seedPlatters([buildPlatter('brunch')]);
   const copy = copyDesign(buildDesign('brunch'), 'brunch copy', () => 'copy');
   await savePlatter(database, copy, JANUARY_2);
 
-  await savePlatter(database, { ...copy, zones: mixedZones }, JANUARY_3);
-  await deletePlatter(database, copy.id);
+  await changeCopy(database, copy);
 
-  expect(await listPlatters(database, EMPTY_PLATTER_FILTER)).toEqual([buildPlatter('brunch')]);
+  expect(await findPlatter(database, 'brunch')).toEqual(buildPlatter('brunch'));
 });
 
 describe('listPlatters', () => {
@@ -148,6 +150,9 @@ describe('search', () => {
     ['fete', 'FÊTE d’été'],
     ['CAFÉ', 'Cafe morning'],
     ['свадьба', 'СВАДЬБА'],
+    ['ΠΑΣ', 'Πάσχα'],
+    ['strassenfest', 'Straßenfest'],
+    ['kırmızı', 'KIRMIZI'],
     ["mom's", 'Mom’s day'],
     ['"', 'The "big" one'],
     ['%', '100% fruit'],
