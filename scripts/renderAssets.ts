@@ -1,6 +1,7 @@
 // Renders every bitmap under assets/ from the drawings in assets/fruits/source/.
 import { PIECE_SHAPES } from '@/catalog/pieceShapes';
 import { PIECE_STYLES, type PieceStyle } from '@/catalog/pieceStyles';
+import { sumNumbers } from '@/domain/numbers';
 
 import { renderAppIcons } from './assets/appIcons';
 import { loadDrawing } from './assets/drawings';
@@ -26,8 +27,7 @@ async function renderAssets(): Promise<void> {
     ...Object.entries(PIECE_STYLES).map(([fruitId, style]) => writeFruitBitmaps(fruitId, style)),
     writeMintBitmap(),
   ]);
-  const totalBytes = byteCounts.reduce((sum, byteCount) => sum + byteCount, 0);
-  console.log(`Fruit bitmaps: ${totalBytes} bytes`);
+  console.log(`Fruit bitmaps: ${sumNumbers(byteCounts)} bytes`);
 
   for (const [fileName, content] of Object.entries(await renderAppIcons())) {
     await writeAsset(`app/${fileName}`, content);

@@ -1,17 +1,17 @@
 import { MIN_SHARE_PCT, TOTAL_SHARE_PCT } from './platter';
 
 /** Integers that add up over the fruits of a platter. */
-type Cost = {
+type AllocationCost = {
   surplusMg: number;
   /** Distance from the current share, in percentage points. */
   movementPct: number;
 };
 
 /** One share that a fruit may take. A share of 0 drops the fruit. */
-export type ShareOption = Cost & { sharePct: number };
+export type ShareOption = AllocationCost & { sharePct: number };
 
 /** A linked list with one node for each fruit. Each node holds the share and cost summed up to its fruit. */
-export type Allocation = Cost & { totalPct: number; previous: Allocation | null };
+export type Allocation = AllocationCost & { totalPct: number; previous: Allocation | null };
 
 /** The best allocation of the fruits so far, indexed by total share. */
 type AllocationRow = (Allocation | null)[];

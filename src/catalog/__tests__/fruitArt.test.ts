@@ -3,8 +3,10 @@ import path from 'node:path';
 
 import { type Arbitrary, assert, constantFrom, integer, property } from 'fast-check';
 
+import { clampNumber, sumNumbers } from '@/domain/numbers';
 import { MAX_ZONE_COUNT, MIN_SHARE_PCT, TOTAL_SHARE_PCT } from '@/domain/platter';
-import { calculateZoneArcs, FULL_TURN } from '@/domain/ringGeometry';
+import { calculateZoneArcs } from '@/domain/ringGeometry';
+import { calculatePointAngle } from '@/domain/ringHitTest';
 import { layoutPieces, PIECE_IMAGE_SCALE, type PiecePlacement, type RingDetail } from '@/domain/ringLayout';
 
 import { getFruitArt } from '../fruitArt';
@@ -35,8 +37,8 @@ function listAssetPaths(directoryName: string): string[] {
 /** Returns the distance from a piece's center to the nearest divider, negative outside a zone that starts at angle 0. */
 function calculateDividerDistance(piece: PiecePlacement, sharePct: number): number {
   const [{ endAngle }] = calculateZoneArcs([sharePct]);
-  const angle = (Math.atan2(piece.x, -piece.y) + FULL_TURN) % FULL_TURN;
-  const dividerAngle = Math.max(-Math.PI / 2, Math.min(angle, endAngle - angle, Math.PI / 2));
+  const angle = calculatePointAngle(piece);
+  const dividerAngle = clampNumber(Math.min(angle, endAngle - angle), -Math.PI / 2, Math.PI / 2);
   return Math.hypot(piece.x, piece.y) * Math.sin(dividerAngle);
 }
 
@@ -83,7 +85,7 @@ describe('fruit assets', () => {
   test('bitmaps total at most 750 kB', () => {
     const filePaths = [...listAssetPaths('pieces'), ...listAssetPaths('portraits')];
 
-    const totalBytes = filePaths.reduce((sum, filePath) => sum + statSync(filePath).size, 0);
+    const totalBytes = sumNumbers(filePaths.map((filePath) => statSync(filePath).size));
 
     expect(totalBytes).toBeLessThanOrEqual(750_000);
   });
