@@ -57,11 +57,19 @@ test('finalizes a statement that succeeded', async () => {
   expect(statement.finalizeAsync).toHaveBeenCalledTimes(1);
 });
 
+test('finalizes a statement that failed', async () => {
+  statement.executeForRawResultAsync.mockRejectedValue(new Error('CHECK constraint failed'));
+  const executeSql = await openDeviceDatabase();
+
+  await expect(executeSql('UPDATE platters SET guest_count = 0', [])).rejects.toThrow();
+
+  expect(statement.finalizeAsync).toHaveBeenCalledTimes(1);
+});
+
 test('keeps the error of a failed statement when finalizing it also rejects', async () => {
   statement.executeForRawResultAsync.mockRejectedValue(new Error('CHECK constraint failed'));
   statement.finalizeAsync.mockRejectedValue(new Error('Error code 19'));
   const executeSql = await openDeviceDatabase();
 
   await expect(executeSql('UPDATE platters SET guest_count = 0', [])).rejects.toThrow('CHECK constraint failed');
-  expect(statement.finalizeAsync).toHaveBeenCalledTimes(1);
 });

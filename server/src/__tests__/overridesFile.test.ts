@@ -32,7 +32,7 @@ test('reads a file with a byte order mark', async () => {
   await expect(readFileWithText(`\uFEFF${JSON.stringify([grapeEntry])}`)).resolves.toEqual([grapeEntry]);
 });
 
-test('the shipped file is valid and gives each entry a region', async () => {
+test('the shipped file gives each entry a region', async () => {
   const entries = await readOverridesFile(readConfig({}).overridesPath);
 
   expect(entries.filter(({ region }) => !region)).toEqual([]);

@@ -27,7 +27,8 @@ describe.each(templates)('the $id template', (template) => {
   const zones = template.zones.map((zone) => ({ ...zone, fruit: northAmericanFruitsById.get(zone.fruitId) }));
 
   test('has 5 to 8 zones', () => {
-    expect([5, 6, 7, 8]).toContain(zones.length);
+    expect(zones.length).toBeGreaterThanOrEqual(5);
+    expect(zones.length).toBeLessThanOrEqual(8);
   });
 
   test('refers only to catalog fruits', () => {

@@ -1,10 +1,9 @@
 import * as fc from 'fast-check';
 
 import { SEED } from '@/domain/__tests__/arbitraries';
-import { sumNumbers } from '@/domain/numbers';
 import { buildUserData } from '@/domain/shopping/__tests__/listFixtures';
 import { isFruitItem } from '@/domain/shopping/shoppingList';
-import { getShares } from '@/domain/zones';
+import { sumShares } from '@/domain/zones';
 
 import { openTestDatabase, seedTestDatabase } from './databaseFixtures';
 import { createDatabasePath } from './temporaryFiles';
@@ -21,8 +20,12 @@ async function openConnection(databasePath) {
   return executeSql;
 }
 
-function getManualQuantitiesByItemId({ shoppingLists }) {
-  const manualItems = shoppingLists.flatMap((list) => list.items).filter((item) => item.isManual);
+function listFruitItems({ shoppingLists }) {
+  return shoppingLists.flatMap((list) => list.items).filter(isFruitItem);
+}
+
+function getManualQuantitiesByItemId(userData) {
+  const manualItems = listFruitItems(userData).filter((item) => item.isManual);
   return new Map(manualItems.map((item) => [item.id, item.quantityUnits]));
 }
 
@@ -37,18 +40,8 @@ function updateManualQuantities(quantitiesByItemId, { operationName, list, item 
   }
 }
 
-function expectConsistentRecords({ platters, shoppingLists }) {
-  for (const { zones } of platters) expect(sumNumbers(getShares(zones))).toBe(100);
-
-  for (const { items } of shoppingLists) {
-    const fruitItems = items.filter(isFruitItem);
-    expect(new Set(fruitItems.map((item) => item.fruitId)).size).toBe(fruitItems.length);
-    expect(fruitItems.filter((item) => !item.isManual && item.quantityUnits !== item.computedUnits)).toEqual([]);
-    expect(fruitItems.filter((item) => item.checked && item.increaseUnits > 0)).toEqual([]);
-  }
-}
-
-test('the invariants hold through random user operations and restarts', async () => {
+/** Runs random user operations and restarts, and calls `checkState` after each operation. */
+function assertInvariant(checkState) {
   const property = fc.asyncProperty(inputsArbitrary, async (inputs) => {
     const databasePath = createDatabasePath();
     let executeSql = await openConnection(databasePath);
@@ -58,19 +51,61 @@ test('the invariants hold through random user operations and restarts', async ()
 
     for (const input of inputs) {
       updateManualQuantities(expectedManualQuantities, await runOperation(database, input), input);
-
       const userData = await exportUserData(database);
-      expectConsistentRecords(userData);
-      expect(getManualQuantitiesByItemId(userData)).toEqual(expectedManualQuantities);
-      expect(await executeSql('PRAGMA foreign_key_check')).toEqual([]);
-
       if (input.restartsAfterwards) {
         executeSql = await openConnection(databasePath);
         database = await openTestDatabase(executeSql);
-        expect(await exportUserData(database)).toEqual(userData);
       }
+      await checkState({ userData, expectedManualQuantities, database, executeSql });
     }
   });
+  return fc.assert(property, { seed: SEED, numRuns: 20 });
+}
 
-  await fc.assert(property, { seed: SEED, numRuns: 20 });
+describe('through random user operations and restarts', () => {
+  test('the shares of each platter total 100', async () => {
+    await assertInvariant(({ userData }) => {
+      expect(userData.platters.filter(({ zones }) => sumShares(zones) !== 100)).toEqual([]);
+    });
+  });
+
+  test('no list repeats a fruit', async () => {
+    await assertInvariant(({ userData }) => {
+      for (const { items } of userData.shoppingLists) {
+        const fruitIds = items.filter(isFruitItem).map((item) => item.fruitId);
+        expect(fruitIds.filter((fruitId, index) => fruitIds.indexOf(fruitId) !== index)).toEqual([]);
+      }
+    });
+  });
+
+  test('an item that is not manual has its computed quantity', async () => {
+    await assertInvariant(({ userData }) => {
+      const computedItems = listFruitItems(userData).filter((item) => !item.isManual);
+      expect(computedItems.filter((item) => item.quantityUnits !== item.computedUnits)).toEqual([]);
+    });
+  });
+
+  test('a checked item has no increase', async () => {
+    await assertInvariant(({ userData }) => {
+      expect(listFruitItems(userData).filter((item) => item.checked && item.increaseUnits > 0)).toEqual([]);
+    });
+  });
+
+  test('a manual quantity changes only when it is set, reset or deleted with its list', async () => {
+    await assertInvariant(({ userData, expectedManualQuantities }) => {
+      expect(getManualQuantitiesByItemId(userData)).toEqual(expectedManualQuantities);
+    });
+  });
+
+  test('no foreign key is violated', async () => {
+    await assertInvariant(async ({ executeSql }) => {
+      expect(await executeSql('PRAGMA foreign_key_check')).toEqual([]);
+    });
+  });
+
+  test('a restart changes no data', async () => {
+    await assertInvariant(async ({ userData: userDataBeforeRestart, database }) => {
+      expect(await exportUserData(database)).toEqual(userDataBeforeRestart);
+    });
+  });
 });

@@ -32,11 +32,18 @@ test('a second launch changes nothing', async () => {
 describe('a migration that rebuilds a table', () => {
   const migrations = [...MIGRATIONS, rebuildPlatters];
 
-  test('applies the new definition and advances user_version', async () => {
+  test('applies the new definition', async () => {
     await migrateDatabase(executeSql, migrations);
 
     expect((await dumpTables(executeSql)).platters.definition).toContain('BETWEEN 1 AND 1000');
-    expect(await readUserVersion()).toBe(migrations.length);
+  });
+
+  test('advances user_version by 1', async () => {
+    const initialVersion = await readUserVersion();
+
+    await migrateDatabase(executeSql, migrations);
+
+    expect((await readUserVersion()) - initialVersion).toBe(1);
   });
 
   test('keeps rows, child rows and flags', async () => {

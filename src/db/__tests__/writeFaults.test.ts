@@ -69,23 +69,41 @@ async function setUpDatabase(failingIndex = null) {
   return { database, statements, readTables: () => dumpTables(executeSql) };
 }
 
-test.each(Object.entries(WRITES))(
-  '%s changes nothing and can be retried, whichever statement fails',
-  async (_name, write) => {
-    const reference = await setUpDatabase();
-    const initialTables = await reference.readTables();
-    await write(reference.database);
-    const expectedTables = await reference.readTables();
-    expect(expectedTables).not.toEqual(initialTables);
+describe.each(Object.entries(WRITES))('%s', (_name, runWrite) => {
+  let statements;
+  let initialTables;
+  let writtenTables;
 
-    for (const [failingIndex, failedSql] of reference.statements.entries()) {
+  beforeAll(async () => {
+    const reference = await setUpDatabase();
+    initialTables = await reference.readTables();
+    await runWrite(reference.database);
+    writtenTables = await reference.readTables();
+    statements = reference.statements;
+  });
+
+  test('changes the tables when no statement fails', () => {
+    expect(writtenTables).not.toEqual(initialTables);
+  });
+
+  test('changes nothing, whichever statement fails', async () => {
+    for (const [failingIndex, failedSql] of statements.entries()) {
       const { database, readTables } = await setUpDatabase(failingIndex);
 
-      await expect(write(database)).rejects.toThrow();
-      expect({ failedSql, tables: await readTables() }).toEqual({ failedSql, tables: initialTables });
+      await expect(runWrite(database)).rejects.toThrow();
 
-      await write(database);
-      expect({ failedSql, tables: await readTables() }).toEqual({ failedSql, tables: expectedTables });
+      expect({ failedSql, tables: await readTables() }).toEqual({ failedSql, tables: initialTables });
     }
-  },
-);
+  });
+
+  test('can be retried, whichever statement failed', async () => {
+    for (const [failingIndex, failedSql] of statements.entries()) {
+      const { database, readTables } = await setUpDatabase(failingIndex);
+      await expect(runWrite(database)).rejects.toThrow();
+
+      await runWrite(database);
+
+      expect({ failedSql, tables: await readTables() }).toEqual({ failedSql, tables: writtenTables });
+    }
+  });
+});

@@ -13,7 +13,7 @@ describe('findDivider', () => {
     [[50, 30], 1, 'end', { beforeIndex: 1, afterIndex: null }],
     [[60], 0, 'end', { beforeIndex: 0, afterIndex: null }],
     [[100], 0, 'end', { beforeIndex: 0, afterIndex: null }],
-  ])('in %j, zone %i has at its %s %j', (shares, zoneIndex, edge, expected) => {
+  ])('in %j, the divider of zone %i at its %s is %j', (shares, zoneIndex, edge, expected) => {
     expect(findDivider(shares, zoneIndex, edge)).toEqual(expected);
   });
 });
@@ -43,7 +43,6 @@ describe('moveDivider', () => {
     });
     const property = fc.property(sharesArbitrary, dragArbitrary, (shares, { zoneIndex, edge, deltaPct }) => {
       const divider = findDivider(shares, zoneIndex % shares.length, edge);
-      fc.pre(divider !== null);
 
       expect(moveDivider(shares, divider, deltaPct).filter((sharePct) => sharePct < 5 || sharePct > 100)).toEqual([]);
     });

@@ -28,8 +28,11 @@ test('accepts a fetchedAt with a UTC offset', () => {
   expect(override.fetchedAt).toBe('2025-01-05T09:00:00+01:00');
 });
 
-test('sorts the months and removes repeats', () => {
-  const [override] = parseSeasonOverrides([{ ...grapeEntry, seasonMonths: [12, 1, 12] }], knownFruitIds);
+test.each([
+  ['sorts the months', [12, 1]],
+  ['removes a repeated month', [1, 12, 12]],
+])('%s', (_description, seasonMonths) => {
+  const [override] = parseSeasonOverrides([{ ...grapeEntry, seasonMonths }], knownFruitIds);
 
   expect(override.seasonMonths).toEqual([1, 12]);
 });

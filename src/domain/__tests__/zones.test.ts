@@ -19,10 +19,14 @@ const zones = buildZones([
   ['fig', 20],
 ]);
 
-test('sums the shares of a repeated fruit and skips empty zones', () => {
-  const mixedZones = [...zones, { fruitId: null, sharePct: 5 }, { fruitId: 'grape', sharePct: 5 }];
+test('sums the shares of a repeated fruit', () => {
+  const sharesByFruitId = sumSharesByFruitId([...zones, { fruitId: 'grape', sharePct: 5 }]);
 
-  expect(Object.fromEntries(sumSharesByFruitId(mixedZones))).toEqual({ grape: 45, kiwi: 30, fig: 20 });
+  expect(Object.fromEntries(sharesByFruitId)).toEqual({ grape: 45, kiwi: 30, fig: 20 });
+});
+
+test('the fruit ids omit an empty zone', () => {
+  expect(getFruitIds([...zones, { fruitId: null, sharePct: 5 }])).toEqual(['grape', 'kiwi', 'fig']);
 });
 
 test.each([

@@ -30,7 +30,7 @@ test.each([
   [{ kind: 'underAllocated', differencePct: 10 }, '10% left to share'],
   [{ kind: 'overAllocated', differencePct: 5 }, '5% too much'],
   [{ kind: 'emptyZone' }, 'A zone needs fruit'],
-])('explains %j', (problem, expected) => {
+])('describes the problem %j as %j', (problem, expected) => {
   expect(describeZoneProblem(problem)).toBe(expected);
 });
 

@@ -51,11 +51,18 @@ test('sends only generic request headers', async () => {
   expect(Object.keys(headers).sort()).toEqual(['accept', 'accept-encoding', 'connection', 'host', 'user-agent']);
 });
 
-test('rejects on status 500 without a retry', async () => {
+test('rejects on status 500', async () => {
+  const baseUrl = await startServer((_request, response) => response.writeHead(500).end());
+
+  await expect(createHttpSeasonSource(baseUrl).fetch()).rejects.toMatchObject({ status: 500 });
+});
+
+test('does not retry a failed request', async () => {
   const handleRequest = jest.fn((_request, response) => response.writeHead(500).end());
   const baseUrl = await startServer(handleRequest);
 
-  await expect(createHttpSeasonSource(baseUrl).fetch()).rejects.toMatchObject({ status: 500 });
+  await expect(createHttpSeasonSource(baseUrl).fetch()).rejects.toThrow();
+
   expect(handleRequest).toHaveBeenCalledTimes(1);
 });
 

@@ -126,7 +126,7 @@ describe('undo', () => {
 });
 
 describe('discard', () => {
-  test('returns to the last save and clears the undo steps', () => {
+  test('returns to the last save', () => {
     actions.openDraft(design, { isStored: false });
     setGuestCount(24);
     actions.markSaved(store.getState().draft);
@@ -134,7 +134,15 @@ describe('discard', () => {
 
     actions.discardChanges();
 
-    expect(store.getState()).toMatchObject({ draft: { guestCount: 24 }, undoStack: [] });
+    expect(getGuestCount()).toBe(24);
+  });
+
+  test('clears the undo steps', () => {
+    setGuestCount(24);
+
+    actions.discardChanges();
+
+    expect(store.getState().undoStack).toEqual([]);
   });
 
   test('closes a draft that was never saved', () => {

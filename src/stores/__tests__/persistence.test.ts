@@ -1,8 +1,9 @@
 import { buildDesign, buildZones } from '@/domain/__tests__/fruitFixtures';
 import { initializeI18n } from '@/i18n';
 
+import { createKeyValueStorage } from '../../../tests/support/createTestServices';
 import { DRAFT_STORAGE_KEY, loadDraftStore } from '../draftRecovery';
-import { DEFAULT_PREFERENCES, loadPreferencesStore, PREFERENCES_STORAGE_KEY } from '../preferences';
+import { loadPreferencesStore, PREFERENCES_STORAGE_KEY } from '../preferences';
 import { useSnackbarStore } from '../snackbar';
 
 jest.mock('react-native', () => ({ AccessibilityInfo: { announceForAccessibility: jest.fn() } }));
@@ -12,12 +13,7 @@ let storage;
 beforeAll(() => initializeI18n());
 
 beforeEach(() => {
-  const valuesByKey = new Map();
-  storage = {
-    getItem: jest.fn(async (key) => valuesByKey.get(key) ?? null),
-    setItem: jest.fn(async (key, value) => valuesByKey.set(key, value)),
-    removeItem: async (key) => valuesByKey.delete(key),
-  };
+  storage = createKeyValueStorage();
 });
 
 describe('the draft', () => {
@@ -55,7 +51,7 @@ describe('the draft', () => {
     expect((await loadDraftState()).draft).toBeNull();
   });
 
-  test('is stored once for a whole drag', async () => {
+  test('is stored once, at the end of a drag', async () => {
     const actions = await openDesign();
     actions.openZonePanel('zone-0');
 
@@ -97,7 +93,12 @@ describe('the preferences', () => {
   test('take their defaults when the storage cannot be read', async () => {
     storage.getItem.mockRejectedValue(new Error('Injected fault'));
 
-    expect(await loadPreferences()).toEqual(DEFAULT_PREFERENCES);
+    expect(await loadPreferences()).toEqual({
+      appearance: 'system',
+      autoRefreshSeason: false,
+      seasonLastRefreshedAt: null,
+      seasonRefreshOutcome: null,
+    });
   });
 
   test('are stored by Retry after a failed write', async () => {

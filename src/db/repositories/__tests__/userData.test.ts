@@ -72,7 +72,7 @@ describe('restoreUserData', () => {
     expect(await exportUserData(database)).toEqual(userData);
   });
 
-  test('brings back a deleted platter', async () => {
+  test('restores a deleted platter', async () => {
     const database = await seedTestDatabase(userData);
     await deletePlatter(database, 'brunch');
 
@@ -81,7 +81,7 @@ describe('restoreUserData', () => {
     expect(await findPlatter(database, 'brunch')).toEqual(brunch);
   });
 
-  test('twice equals once', async () => {
+  test('is idempotent', async () => {
     const executeSql = createSqlExecutor();
     const database = await seedTestDatabase(userData, executeSql);
     const tablesAfterOneRestore = await dumpTables(executeSql);

@@ -45,8 +45,10 @@ describe('buildShoppingList', () => {
   test('rejects an empty selection', () => {
     expect(() => buildList([])).toThrow('platters must not be empty');
   });
+});
 
-  test('never buys more than its platters separately', () => {
+describe('compared with buying for each platter separately, a list', () => {
+  function assertForEveryItem(checkItem) {
     const designsArbitrary = fc.array(designFieldsArbitrary, { minLength: 2, maxLength: 5 });
     const property = fc.property(designsArbitrary, fruitsByIdArbitrary, (designs, fruitsById) => {
       const platters = designs.map((fields, index) => buildDesign(`platter-${index}`, fields));
@@ -60,13 +62,18 @@ describe('buildShoppingList', () => {
       for (const { fruitId, quantityUnits } of items) {
         const fruitQuantities = separateQuantities.filter((quantity) => quantity.fruitId === fruitId);
         const separateUnits = sumNumbers(fruitQuantities.map((quantity) => quantity.purchaseUnits));
-        expect(quantityUnits).toBeLessThanOrEqual(separateUnits);
-        // Rounding up adds less than one unit for each platter.
-        expect(quantityUnits).toBeGreaterThan(separateUnits - fruitQuantities.length);
+        checkItem({ savedUnits: separateUnits - quantityUnits, platterCount: fruitQuantities.length });
       }
     });
-
     fc.assert(property, { seed: SEED, numRuns: 300 });
+  }
+
+  test('never buys more', () => {
+    assertForEveryItem(({ savedUnits }) => expect(savedUnits).toBeGreaterThanOrEqual(0));
+  });
+
+  test('saves less than one unit for each platter', () => {
+    assertForEveryItem(({ savedUnits, platterCount }) => expect(savedUnits).toBeLessThan(platterCount));
   });
 });
 

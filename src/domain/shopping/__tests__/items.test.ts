@@ -61,10 +61,14 @@ describe('calculateListProgress', () => {
 describe('calculateItemsCost', () => {
   const price = { amountMinor: 300, currencyCode: 'USD' };
 
-  test('prices the manual quantity and ignores text items', () => {
-    const cost = calculateItemsCost([setItemQuantity(grapeItem, 3), textItem], buildContext({ price }).fruitsById);
+  test('prices the manual quantity', () => {
+    const cost = calculateItemsCost([setItemQuantity(grapeItem, 3)], buildContext({ price }).fruitsById);
 
     expect(cost).toEqual({ totals: [{ amountMinor: 900, currencyCode: 'USD' }], unpricedCount: 0 });
+  });
+
+  test('does not count a text item as unpriced', () => {
+    expect(calculateItemsCost([textItem], buildContext().fruitsById)).toEqual({ totals: [], unpricedCount: 0 });
   });
 
   test('does not apply the price of a case to bunches', () => {

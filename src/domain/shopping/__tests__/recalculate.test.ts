@@ -111,15 +111,22 @@ describe('a check', () => {
 
 describe('findListChange', () => {
   test.each([
-    ['an unchanged platter', [brunch], null],
-    ['a deleted platter', [], null],
-    ['an edit that the list does not show', [{ ...brunch, occasion: 'wedding', isFavorite: true }], null],
-    ['another guest count', [{ ...brunch, guestCount: 9 }], 'platter'],
-    ['another portion level', [{ ...brunch, portionPct: 120 }], 'platter'],
-    ['another fruit', [{ ...brunch, zones: dessert.zones }], 'platter'],
-    ['another name', [{ ...brunch, name: 'Lunch' }], 'platter'],
-  ])('classifies %s', (_description, platters, expected) => {
-    expect(findListChange({ list, platters }, buildContext().fruitsById)).toBe(expected);
+    ['an unchanged platter', [brunch]],
+    ['a deleted platter', []],
+    ['an edit that the list does not show', [{ ...brunch, occasion: 'wedding', isFavorite: true }]],
+  ])('reports no change for %s', (_description, platters) => {
+    expect(findListChange({ list, platters }, buildContext().fruitsById)).toBeNull();
+  });
+
+  test.each([
+    ['guest count', { guestCount: 9 }],
+    ['portion level', { portionPct: 120 }],
+    ['fruit', { zones: dessert.zones }],
+    ['name', { name: 'Lunch' }],
+  ])('reports a changed platter for another %s', (_description, changes) => {
+    const platters = [{ ...brunch, ...changes }];
+
+    expect(findListChange({ list, platters }, buildContext().fruitsById)).toBe('platter');
   });
 
   test('reports a changed shop unit', () => {
