@@ -22,7 +22,7 @@ import {
   queryButton,
 } from '../support/queries';
 
-test('1. Empty start', async () => {
+test('1. Empty start: a fresh install offers "Start blank" and "From template"', async () => {
   await launchApp();
 
   expect(getSelectedTabName()).toBe('My Platters');
@@ -31,7 +31,7 @@ test('1. Empty start', async () => {
   expect(getButton('From template')).toBeEnabled();
 });
 
-test('2. Template creation', async () => {
+test('2. Template creation: the platter has a copy of the template’s zones and the defaults from Settings', async () => {
   const templatesJson = JSON.stringify(bundledCatalog.templates);
   await launchApp();
   await pressTab('Settings');
@@ -61,7 +61,7 @@ test('2. Template creation', async () => {
   expect(JSON.stringify(bundledCatalog.templates)).toBe(templatesJson);
 });
 
-test('3. Portion math', async () => {
+test('3. Portion math: 10 guests at 100 g with a 50% yield need 2,000 g in 8 units of 250 g', async () => {
   const catalog = buildCatalog({ mango: { portionGPerGuest: 100, yieldPct: 50, unitWeightG: 250 } });
 
   await launchStudio(buildPlatter({ guestCount: 10, sharesByFruitId: { mango: 100 } }), { services: { catalog } });
@@ -70,7 +70,7 @@ test('3. Portion math', async () => {
   expect(getTextGroup('mangoes')).toEqual(['8', 'mangoes']);
 });
 
-test('4. Share validation', async () => {
+test('4. Share validation: a total of 90% blocks Save until Balance', async () => {
   const { restartApp } = await launchStudio(buildPlatter({ sharesByFruitId: { grape: 60, kiwi: 40 } }));
   await typeZoneShare('Kiwi', '30');
 
@@ -91,7 +91,7 @@ test('4. Share validation', async () => {
   expect(getZoneShares()).toEqual(['Red grapes 65%', 'Kiwi 35%']);
 });
 
-test('5. Season filter', async () => {
+test('5. Season filter: only fruit that is in season this month appears', async () => {
   await launchApp({ today: new Date('2026-11-14T12:00:00') });
   await pressTab('Fruits');
 
@@ -127,7 +127,7 @@ test('5. Season filter', async () => {
   ]);
 });
 
-test('6. Swap', async () => {
+test('6. Swap: a suggestion replaces an out-of-season fruit at the same share', async () => {
   await launchStudio(buildPlatter({ sharesByFruitId: { cherry: 30, kiwi: 70 } }));
   expect(screen.getByTestId('season-badge')).toBeOnTheScreen();
 
@@ -139,7 +139,7 @@ test('6. Swap', async () => {
   expect(queryButton(/^Swap/)).not.toBeOnTheScreen();
 });
 
-test('7. Consolidation', async () => {
+test('7. Consolidation: the grapes of two platters are one item with both sources', async () => {
   await launchApp({ platters: [GARDEN_PARTY, OFFICE_LUNCH] });
   await pressTab('Shopping');
 
@@ -155,7 +155,7 @@ test('7. Consolidation', async () => {
   expect(getItemTexts('Red grapes')).toEqual(['Red grapes', '500 g bunches', '2', 'Garden party, Office lunch']);
 });
 
-test('8. Adjust and check', async () => {
+test('8. Adjust and check: a manual quantity and a check survive a restart', async () => {
   function expectAdjustedAndCheckedGrapes() {
     expect(getButton('Red grapes quantity: 3')).toBeOnTheScreen();
     expect(getItemTexts('Red grapes')).toContain('manual');
@@ -177,7 +177,7 @@ test('8. Adjust and check', async () => {
   expectAdjustedAndCheckedGrapes();
 });
 
-test('9. Duplicate and favorite', async () => {
+test('9. Duplicate and favorite: starring the original does not star its copy', async () => {
   await launchApp({ platters: [GARDEN_PARTY] });
 
   await swipePlatterCard('Garden party');
@@ -192,7 +192,7 @@ test('9. Duplicate and favorite', async () => {
   expect(getPlatterNames()).toEqual(['Garden party']);
 });
 
-test('10. Offline refresh', async () => {
+test('10. Offline refresh: the app keeps working with built-in season data', async () => {
   const { services } = await launchStudio();
   services.isOnline.mockResolvedValue(false);
   await pressTab('Settings');
@@ -209,7 +209,7 @@ test('10. Offline refresh', async () => {
   expect(getButton('Guests: 11')).toBeOnTheScreen();
 });
 
-test('11. Delete', async () => {
+test('11. Delete: the list items of a deleted platter remain, marked "source removed"', async () => {
   await launchList();
   await pressTab('My Platters');
 

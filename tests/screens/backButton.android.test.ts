@@ -12,12 +12,17 @@ describe('with unsaved changes in the Studio, Back', () => {
     await pressButton('Guests: increase');
   });
 
+  test('asks whether to save', async () => {
+    await pressAndroidBack();
+
+    expect(getHeading('Save your changes?')).toBeOnTheScreen();
+  });
+
   test.each([
     ['Save', '11 guests · 2 zones'],
     ['Discard', '10 guests · 2 zones'],
-  ])('asks, and returns to My Platters after %s', async (answer, expectedDetails) => {
+  ])('and then %s shows the platter in My Platters with "%s"', async (answer, expectedDetails) => {
     await pressAndroidBack();
-    expect(getHeading('Save your changes?')).toBeOnTheScreen();
 
     await pressButton(answer);
 
@@ -25,11 +30,12 @@ describe('with unsaved changes in the Studio, Back', () => {
     expect(screen.getByText(expectedDetails)).toBeOnTheScreen();
   });
 
-  test('cancels its own question when pressed again', async () => {
+  test('dismisses the leave guard when pressed again', async () => {
     await pressAndroidBack();
 
     await pressAndroidBack();
 
+    expect(screen.queryByText('Save your changes?')).not.toBeOnTheScreen();
     expect(getButton('Guests: 11')).toBeOnTheScreen();
   });
 
@@ -38,6 +44,7 @@ describe('with unsaved changes in the Studio, Back', () => {
 
     await pressAndroidBack();
 
+    expect(screen.queryByRole('heading', { name: 'Occasion' })).not.toBeOnTheScreen();
     expect(getButton('Guests: 11')).toBeOnTheScreen();
   });
 
@@ -86,13 +93,14 @@ test('Back ends the selection of platters', async () => {
   expect(getHeading('My Platters')).toBeOnTheScreen();
 });
 
-test('Back dismisses the question of Recalculate and changes nothing', async () => {
+test('Back cancels the Recalculate dialog', async () => {
   await launchList();
   await pressButton('Kiwi quantity: increase');
   await pressButton('Recalculate');
 
   await pressAndroidBack();
 
+  expect(queryButton('Keep my changes')).not.toBeOnTheScreen();
   expect(getButton('Kiwi quantity: 9')).toBeOnTheScreen();
 });
 

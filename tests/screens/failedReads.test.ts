@@ -31,8 +31,11 @@ describe.each([
     expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
   });
 
-  test('reports a failed read, and Retry loads the content', async () => {
+  test('reports a failed read', () => {
     expect(getHeading('This didn’t load')).toBeOnTheScreen();
+  });
+
+  test('loads the content after Retry', async () => {
     app.database.clearFaults();
 
     await pressButton('Retry');

@@ -79,12 +79,28 @@ describe('in My Platters', () => {
     await submitName('Saturday market', 'Create list');
   }
 
+  async function chooseTemplate() {
+    await pressButton('New platter');
+    await pressButton('Picnic');
+  }
+
+  test.each([
+    ['Duplicate', () => chooseMenuItem('Garden party', 'Duplicate')],
+    ['Delete', () => deletePlatter('Garden party')],
+    ['template', chooseTemplate],
+    ['star', () => pressCheckbox('Favorite: Garden party')],
+    ['"Create list"', createList],
+  ])('a failed %s is reported', async (_action, performAction) => {
+    await performAction();
+
+    expect(screen.getByText(FAILURE_TEXT)).toBeOnTheScreen();
+  });
+
   test.each([
     ['Duplicate', () => chooseMenuItem('Garden party', 'Duplicate'), ['Garden party copy', 'Garden party']],
     ['Delete', () => deletePlatter('Garden party'), []],
-  ])('a failed %s is reported and can be retried', async (_action, performAction, expectedNames) => {
+  ])('Retry completes a failed %s', async (_action, performAction, expectedNames) => {
     await performAction();
-    expect(screen.getByText(FAILURE_TEXT)).toBeOnTheScreen();
 
     await retryWithoutFault();
 
@@ -92,20 +108,17 @@ describe('in My Platters', () => {
     expect(getPlatterNames()).toEqual(expectedNames);
   });
 
-  test('a failed template is reported, and Retry opens its platter', async () => {
-    await pressButton('New platter');
-    await pressButton('Picnic');
-    expect(screen.getByText(FAILURE_TEXT)).toBeOnTheScreen();
+  test('Retry opens the platter of a failed template', async () => {
+    await chooseTemplate();
 
     await retryWithoutFault();
 
     expect(getButton('Rename Summer picnic')).toBeOnTheScreen();
   });
 
-  test('a failed star is reported and does not show', async () => {
+  test('a failed star does not show', async () => {
     await pressCheckbox('Favorite: Garden party');
 
-    expect(screen.getByText(FAILURE_TEXT)).toBeOnTheScreen();
     expect(getCheckbox('Favorite: Garden party')).not.toBeChecked();
   });
 
@@ -121,7 +134,6 @@ describe('in My Platters', () => {
   test('a failed "Create list" keeps the typed name', async () => {
     await createList();
 
-    expect(screen.getByText(FAILURE_TEXT)).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Saturday market');
   });
 
@@ -142,15 +154,39 @@ describe('in a shopping list', () => {
     failWrites();
   });
 
-  test('a check shows before its write ends, and rolls back when the write fails', async () => {
+  async function saveKiwiPrice() {
+    await pressButton('Kiwi');
+    await pressButton('My shop’s size and price');
+    await enterText('Price each (USD)', '0.79');
+    await pressButton('Save');
+  }
+
+  test.each([
+    ['check', () => pressCheckbox('Red grapes')],
+    ['text item', () => addTextItem('Bamboo skewers')],
+    ['price', saveKiwiPrice],
+    ['Recalculate', () => pressButton('Recalculate')],
+  ])('a failed %s is reported', async (_action, performAction) => {
+    await performAction();
+
+    expect(screen.getByText(FAILURE_TEXT)).toBeOnTheScreen();
+  });
+
+  test('a check shows before its write ends', async () => {
+    app.database.blockStatements(WRITE_STATEMENTS);
+
+    await pressCheckbox('Red grapes');
+
+    expect(getItemNames()).toEqual(['Kiwi', 'Red grapes']);
+  });
+
+  test('a pending check rolls back', async () => {
     app.database.blockStatements(WRITE_STATEMENTS);
     await pressCheckbox('Red grapes');
-    expect(getItemNames()).toEqual(['Kiwi', 'Red grapes']);
 
     app.database.unblockStatements();
     await flushUpdates();
 
-    expect(screen.getByText(FAILURE_TEXT)).toBeOnTheScreen();
     expect(getItemNames()).toEqual(['Red grapes', 'Kiwi']);
   });
 
@@ -175,25 +211,13 @@ describe('in a shopping list', () => {
   test('a failed text item keeps the typed name', async () => {
     await addTextItem('Bamboo skewers');
 
-    expect(screen.getByText(FAILURE_TEXT)).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Bamboo skewers');
   });
 
   test('a failed price keeps the typed amount', async () => {
-    await pressButton('Kiwi');
-    await pressButton('My shop’s size and price');
-    await enterText('Price each (USD)', '0.79');
+    await saveKiwiPrice();
 
-    await pressButton('Save');
-
-    expect(screen.getByText(FAILURE_TEXT)).toBeOnTheScreen();
     expect(screen.getByLabelText('Price each (USD)')).toHaveDisplayValue('0.79');
-  });
-
-  test('a failed Recalculate is reported', async () => {
-    await pressButton('Recalculate');
-
-    expect(screen.getByText(FAILURE_TEXT)).toBeOnTheScreen();
   });
 });
 
@@ -202,12 +226,25 @@ describe('in Settings', () => {
     app = await launchApp({ platters: [GARDEN_PARTY], url: '/settings' });
   });
 
-  test('a failed change is reported and rolls back', async () => {
+  async function failAppearanceWrite() {
+    app.services.keyValueStorage.setItem.mockRejectedValueOnce(new Error('Disk full'));
+    await pressButton('Appearance');
+    await pressRadio('Dark');
+  }
+
+  test('a failed change is reported', async () => {
     failWrites();
 
     await pressRadio('Imperial');
 
     expect(screen.getByText(FAILURE_TEXT)).toBeOnTheScreen();
+  });
+
+  test('a failed change rolls back', async () => {
+    failWrites();
+
+    await pressRadio('Imperial');
+
     expect(screen.getByRole('radio', { name: 'Metric' })).toBeChecked();
   });
 
@@ -221,11 +258,14 @@ describe('in Settings', () => {
     expect(getPlatterNames()).toEqual(['Garden party']);
   });
 
-  test('a preference that cannot be stored is reported, and Retry stores it', async () => {
-    app.services.keyValueStorage.setItem.mockRejectedValueOnce(new Error('Disk full'));
-    await pressButton('Appearance');
-    await pressRadio('Dark');
+  test('a preference that cannot be stored is reported', async () => {
+    await failAppearanceWrite();
+
     expect(screen.getByText(/^Your last change may be lost if the app closes\./)).toBeOnTheScreen();
+  });
+
+  test('Retry stores a preference whose write failed', async () => {
+    await failAppearanceWrite();
 
     await pressButton('Retry');
     await app.restartApp();

@@ -22,17 +22,25 @@ describe('the grid', () => {
     await launchApp({ url: '/fruits' });
   });
 
-  test('has all 44 fruits, and names the month and the region', async () => {
+  test('has all 44 fruits', async () => {
     await revealAllRows(getButton('Strawberries'), getFruitNames);
 
     expect(new Set(getFruitNames()).size).toBe(44);
+  });
+
+  test('names the month and the region', () => {
     expect(screen.getByText('44 fruits · November in North America')).toBeOnTheScreen();
   });
 
-  test('a card has pairing chips, and a badge only when its fruit is in season', async () => {
+  test('the card of an in-season fruit has a badge, the name and pairing chips', async () => {
     await pressCheckbox('Citrus');
 
     expect(getTexts(getButton(/^Oranges · /))).toEqual(['In season', 'Oranges', 'Mint', 'Kiwi']);
+  });
+
+  test('the card of an out-of-season fruit has no badge', async () => {
+    await pressCheckbox('Citrus');
+
     expect(getTexts(getButton(/^Blood oranges · /))).toEqual(['Blood oranges', 'Mint', 'Kiwi']);
   });
 
@@ -42,10 +50,15 @@ describe('the grid', () => {
     expect(getFruitNames()).toEqual(['Cantaloupe']);
   });
 
-  test('the result count is shown and announced', async () => {
+  test('the result count is shown', async () => {
     await pressCheckbox('Melon');
 
     expect(screen.getByText('4 fruits · November in North America')).toBeOnTheScreen();
+  });
+
+  test('the result count is announced', async () => {
+    await pressCheckbox('Melon');
+
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('4 fruits');
   });
 
@@ -127,9 +140,14 @@ describe('the detail', () => {
     expect(screen.getByText(/^44 fruits/)).toBeOnTheScreen();
   });
 
+  test('outside picking mode, does not offer "Use this fruit"', async () => {
+    await launchApp({ url: '/fruit/kiwi' });
+
+    expect(queryButton('Use this fruit')).not.toBeOnTheScreen();
+  });
+
   test('outside picking mode, starts a platter with the fruit', async () => {
     await launchApp({ url: '/fruit/kiwi' });
-    expect(queryButton('Use this fruit')).not.toBeOnTheScreen();
 
     await pressButton('Start a platter with this fruit');
 

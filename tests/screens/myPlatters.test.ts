@@ -79,9 +79,14 @@ describe('filters', () => {
     expect(getPlatterNames()).toEqual(['Beach café']);
   });
 
-  test('no match has its own state, which clears the filters', async () => {
+  test('no match has its own state', async () => {
     await pressCheckbox('Wedding');
+
     expect(getHeading('No platters match')).toBeOnTheScreen();
+  });
+
+  test('"Clear filters" shows every platter', async () => {
+    await pressCheckbox('Wedding');
 
     await pressButton('Clear filters');
 

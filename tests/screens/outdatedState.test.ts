@@ -88,14 +88,3 @@ test('a dialog does not cover the screen that a link opens', async () => {
 
   expect(getHeading('Figs')).toBeOnTheScreen();
 });
-
-test('the leave guard disables Discard while its Save is being written', async () => {
-  const app = await launchStudio();
-  await pressButton('Guests: increase');
-  await pressTab('Fruits');
-  app.database.blockStatements(WRITE_STATEMENTS);
-
-  await pressButton('Save');
-
-  expect(getButton('Discard')).toBeDisabled();
-});

@@ -11,17 +11,23 @@ function launchOutdatedList(platterChanges) {
   return launchList([GARDEN_PARTY], { platters: [buildPlatter({ id: GARDEN_PARTY.id, ...platterChanges })] });
 }
 
-test('saving a platter leaves the quantities of its list, and the list says that it changed', async () => {
-  await launchList();
-  await pressTab('My Platters');
-  await pressButton('Garden party');
-  await typeStepperValue('Guests: 10', '20');
-  await pressButton('Save');
+describe('after its platter is edited and saved, a list', () => {
+  beforeEach(async () => {
+    await launchList();
+    await pressTab('My Platters');
+    await pressButton('Garden party');
+    await typeStepperValue('Guests: 10', '20');
+    await pressButton('Save');
+    await pressTab('Shopping');
+  });
 
-  await pressTab('Shopping');
+  test('keeps its quantities', () => {
+    expect(getButton('Kiwi quantity: 8')).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText('A platter has changed')).toBeOnTheScreen();
-  expect(getButton('Kiwi quantity: 8')).toBeOnTheScreen();
+  test('says that a platter has changed', () => {
+    expect(screen.getByText('A platter has changed')).toBeOnTheScreen();
+  });
 });
 
 test('starring a platter does not mark its list as changed', async () => {
@@ -109,7 +115,7 @@ test('Recalculate keeps the fruit of a deleted platter', async () => {
   expect(getItemTexts('Kiwi')).toEqual(['Kiwi', 'about 90 g each', '8', 'Garden party', 'source removed']);
 });
 
-test('removing a deleted platter from the list takes its fruit off', async () => {
+test('removing a deleted platter from the list removes its fruit', async () => {
   await launchList([GARDEN_PARTY, OFFICE_LUNCH], { platters: [OFFICE_LUNCH] });
 
   await removeListPlatter('Garden party');
@@ -118,7 +124,7 @@ test('removing a deleted platter from the list takes its fruit off', async () =>
   expect(screen.queryByText('source removed')).not.toBeOnTheScreen();
 });
 
-test('the question about manual quantities shows what the edited platter needs', async () => {
+test('the dialog about manual quantities shows what the edited platter needs', async () => {
   await launchOutdatedList({ guestCount: 20 });
   await pressButton('Kiwi quantity: increase');
 

@@ -67,7 +67,7 @@ describe('a successful refresh, which puts figs in season,', () => {
     expect(screen.getByText('In season')).toBeOnTheScreen();
   });
 
-  test('is kept and dated after a later failure', async () => {
+  test('is dated in the status of a later failure', async () => {
     app.services.seasonSource.fetch.mockRejectedValue(new Error('Network Error'));
 
     await refreshSeasons();
@@ -76,7 +76,14 @@ describe('a successful refresh, which puts figs in season,', () => {
       'Using built-in season data',
       'With updates from Nov 14, 2026, 12:00 PM',
     ]);
+  });
+
+  test('still applies after a later failure', async () => {
+    app.services.seasonSource.fetch.mockRejectedValue(new Error('Network Error'));
+
+    await refreshSeasons();
     await openLink('/fruit/fig');
+
     expect(screen.getByText('In season')).toBeOnTheScreen();
   });
 
@@ -104,14 +111,22 @@ test('a response clears the badge in the open Studio at once', async () => {
 });
 
 describe('a failed refresh', () => {
-  test.each(['error', 'malformed', 'timeout'])('reports built-in data in the scenario "%s"', async (scenario) => {
-    const { services } = await launchSettings({ seasonSource: createRecordingSeasonSource(scenario) });
+  describe.each(['error', 'malformed', 'timeout'])('in the scenario "%s"', (scenario) => {
+    let services;
 
-    await refreshSeasons();
-    await advanceTime(10_000);
+    beforeEach(async () => {
+      ({ services } = await launchSettings({ seasonSource: createRecordingSeasonSource(scenario) }));
+      await refreshSeasons();
+      await advanceTime(10_000);
+    });
 
-    expect(getStatusLines()).toEqual(FAILURE_STATUS_LINES);
-    expect(services.seasonSource.fetch).toHaveBeenCalledTimes(1);
+    test('reports built-in data', () => {
+      expect(getStatusLines()).toEqual(FAILURE_STATUS_LINES);
+    });
+
+    test('is not retried', () => {
+      expect(services.seasonSource.fetch).toHaveBeenCalledTimes(1);
+    });
   });
 
   test('ignores the valid entries of a malformed payload too', async () => {
@@ -157,10 +172,13 @@ describe('while a refresh runs', () => {
     await refreshSeasons();
   });
 
+  test('the button is busy', () => {
+    expect(getButton('Refresh season data')).toBeBusy();
+  });
+
   test('a second tap sends nothing', async () => {
     await refreshSeasons();
 
-    expect(getButton('Refresh season data')).toBeBusy();
     expect(services.seasonSource.fetch).toHaveBeenCalledTimes(1);
   });
 
@@ -191,13 +209,21 @@ describe('at launch', () => {
     expect(services.seasonSource.fetch).not.toHaveBeenCalled();
   });
 
-  test('with the toggle on, one request is sent and the first screen does not wait for it', async () => {
-    const { services, restartApp } = await launchSettings({ seasonSource: createRecordingSeasonSource('timeout') });
-    await pressElement(screen.getByRole('switch', { name: 'Refresh on launch' }));
+  describe('with "Refresh on launch" on', () => {
+    let app;
 
-    await restartApp();
+    beforeEach(async () => {
+      app = await launchSettings({ seasonSource: createRecordingSeasonSource('timeout') });
+      await pressElement(screen.getByRole('switch', { name: 'Refresh on launch' }));
+      await app.restartApp();
+    });
 
-    expect(services.seasonSource.fetch).toHaveBeenCalledTimes(1);
-    expect(getPlatterNames()).toEqual(['Garden party']);
+    test('one request is sent', () => {
+      expect(app.services.seasonSource.fetch).toHaveBeenCalledTimes(1);
+    });
+
+    test('the first screen does not wait for the response', () => {
+      expect(getPlatterNames()).toEqual(['Garden party']);
+    });
   });
 });

@@ -102,15 +102,24 @@ test('numbers follow the phone’s locale', async () => {
   expect(screen.getByText('2.000 g')).toBeOnTheScreen();
 });
 
-test('the dark appearance applies at once and survives a restart', async () => {
-  const { restartApp } = await launchApp({ url: '/settings' });
-  await pressButton('Appearance');
+describe('the dark appearance', () => {
+  let app;
 
-  await pressRadio('Dark');
+  beforeEach(async () => {
+    app = await launchApp({ url: '/settings' });
+    await pressButton('Appearance');
+    await pressRadio('Dark');
+  });
 
-  expect(getHeading('Settings')).toHaveStyle({ color: DARK_COLORS.text });
-  await restartApp();
-  expect(getHeading('My Platters')).toHaveStyle({ color: DARK_COLORS.text });
+  test('applies at once', () => {
+    expect(getHeading('Settings')).toHaveStyle({ color: DARK_COLORS.text });
+  });
+
+  test('survives a restart', async () => {
+    await app.restartApp();
+
+    expect(getHeading('My Platters')).toHaveStyle({ color: DARK_COLORS.text });
+  });
 });
 
 test('About has the version, the privacy promise and the data credits', async () => {

@@ -79,17 +79,25 @@ describe('quantity', () => {
     expect(getItemTexts('Kiwi')).toEqual(['Kiwi', 'about 90 g each', '8', 'Garden party']);
   });
 
-  test('ten rapid presses add 10, also while the writes are slower than the presses', async () => {
-    app.database.blockStatements(WRITE_STATEMENTS);
+  describe('ten rapid presses with slow writes', () => {
+    beforeEach(async () => {
+      app.database.blockStatements(WRITE_STATEMENTS);
+      await pressRapidly(Array(10).fill(getButton('Kiwi quantity: increase')));
+    });
 
-    await pressRapidly(Array(10).fill(getButton('Kiwi quantity: increase')));
+    test('add 10 on screen before the writes end', () => {
+      expect(getButton('Kiwi quantity: 18')).toBeOnTheScreen();
+    });
 
-    expect(getButton('Kiwi quantity: 18')).toBeOnTheScreen();
-    app.database.clearFaults();
-    await flushUpdates();
-    await app.restartApp();
-    await openList();
-    expect(getButton('Kiwi quantity: 18')).toBeOnTheScreen();
+    test('add 10 to the stored quantity', async () => {
+      app.database.clearFaults();
+      await flushUpdates();
+
+      await app.restartApp();
+      await openList();
+
+      expect(getButton('Kiwi quantity: 18')).toBeOnTheScreen();
+    });
   });
 
   test('a held button repeats', async () => {
@@ -98,10 +106,15 @@ describe('quantity', () => {
     expect(getButton('Kiwi quantity: 14')).toBeOnTheScreen();
   });
 
-  test('9,999 can be typed and not increased', async () => {
+  test('9,999 can be typed', async () => {
     await typeStepperValue('Kiwi quantity: 8', '9999');
 
     expect(getButton('Kiwi quantity: 9,999')).toBeOnTheScreen();
+  });
+
+  test('9,999 cannot be increased', async () => {
+    await typeStepperValue('Kiwi quantity: 8', '9999');
+
     expect(getButton('Kiwi quantity: increase')).toBeDisabled();
   });
 

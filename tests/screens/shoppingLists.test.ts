@@ -119,7 +119,7 @@ describe('the platters of a list', () => {
     await pressButton('Weekend shop');
   }
 
-  test('the picker adds a platter to an existing list, and sums before rounding', async () => {
+  test('a platter added through the picker is summed with the list before rounding', async () => {
     await launchList([GARDEN_PARTY], { platters: PLATTERS });
 
     await addPlatterThroughPicker('Office lunch');
@@ -155,7 +155,7 @@ describe('the platters of a list', () => {
     expect(getItemNames()).toEqual(['Red grapes', 'Kiwi', 'Oranges']);
   });
 
-  test('removing a platter takes its fruit off the list', async () => {
+  test('removing a platter subtracts its fruit from the list', async () => {
     await launchList(PLATTERS);
 
     await removeListPlatter('Garden party');
@@ -204,6 +204,38 @@ describe('"Share list"', () => {
     await pressButton('Share list');
 
     expect(screen.getByText('Couldn’t share the list.')).toBeOnTheScreen();
+  });
+});
+
+describe('"Print or PDF"', () => {
+  test('prints markup in the names of platters and items as typed', async () => {
+    const { services } = await launchList([buildPlatter({ name: '<b>Tom & Jerry</b>' })]);
+    await addTextItem('<i>Mint</i>');
+
+    await chooseMenuItem('Weekend shop', 'Print or PDF');
+
+    const [html] = services.printHtml.mock.lastCall;
+    expect(html).toContain('&lt;b&gt;Tom &amp; Jerry&lt;/b&gt;');
+    expect(html).toContain('&lt;i&gt;Mint&lt;/i&gt;');
+  });
+
+  test('prints a checkbox for each item', async () => {
+    const { services } = await launchList();
+    await pressCheckbox('Kiwi');
+
+    await chooseMenuItem('Weekend shop', 'Print or PDF');
+
+    const [html] = services.printHtml.mock.lastCall;
+    expect([...html.matchAll(/class="checkbox">(.*?)</g)].map(([, mark]) => mark)).toEqual(['', '✓']);
+  });
+
+  test('reports a failure', async () => {
+    const { services } = await launchList();
+    services.printHtml.mockRejectedValue(new Error('No print service'));
+
+    await chooseMenuItem('Weekend shop', 'Print or PDF');
+
+    expect(screen.getByText('Couldn’t open the print dialog.')).toBeOnTheScreen();
   });
 });
 

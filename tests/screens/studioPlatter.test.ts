@@ -25,10 +25,15 @@ import {
 } from '../support/queries';
 
 describe('starting a platter', () => {
-  test('with nothing open, the Studio opens a recent platter', async () => {
-    await launchApp({ platters: [GARDEN_PARTY, OFFICE_LUNCH], url: '/studio' });
+  test('with nothing open, the Studio offers a template or a blank platter', async () => {
+    await launchApp({ platters: [GARDEN_PARTY], url: '/studio' });
+
     expect(getButton('From template')).toBeOnTheScreen();
     expect(getButton('Start blank')).toBeOnTheScreen();
+  });
+
+  test('with nothing open, the Studio opens a recent platter', async () => {
+    await launchApp({ platters: [GARDEN_PARTY, OFFICE_LUNCH], url: '/studio' });
 
     await pressButton('Office lunch');
 

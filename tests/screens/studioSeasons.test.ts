@@ -21,10 +21,15 @@ const SUMMER_PLATTER = buildPlatter({ sharesByFruitId: { cherry: 25, peach: 35, 
 const CATALOG_WITHOUT_SWAPS = buildCatalog({ cherry: { pairsWith: ['apricot'] }, peach: { pairsWith: ['apricot'] } });
 
 describe('Swap', () => {
-  test('an out-of-season zone says so and does not block Save', async () => {
+  test('an out-of-season zone says so', async () => {
     await launchStudio(CHERRY_PLATTER);
 
     expect(getZoneLabels()).toEqual(['Cherries · 30% · 408 g · Out of season', 'Kiwi · 70% · 1,151 g · In season']);
+  });
+
+  test('an out-of-season zone does not block Save', async () => {
+    await launchStudio(CHERRY_PLATTER);
+
     expect(getButton('Save')).toBeEnabled();
   });
 
@@ -58,13 +63,20 @@ describe('Swap', () => {
     expect(getZoneShares()).toEqual(['Cherries 30%', 'Kiwi 70%']);
   });
 
-  test('without a suggestion, says so and leads to the picker', async () => {
+  test('says when the fruit has no suggestion', async () => {
     await launchStudio(CHERRY_PLATTER, { services: { catalog: CATALOG_WITHOUT_SWAPS } });
 
     await pressButton('Swap Cherries');
 
     expect(screen.getByText('No in-season swap; keep or pick manually')).toBeOnTheScreen();
+  });
+
+  test('without a suggestion, "Pick another" opens the picker', async () => {
+    await launchStudio(CHERRY_PLATTER, { services: { catalog: CATALOG_WITHOUT_SWAPS } });
+    await pressButton('Swap Cherries');
+
     await pressButton('Pick another');
+
     expect(getHeading('Choose a fruit')).toBeOnTheScreen();
   });
 });

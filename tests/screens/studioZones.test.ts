@@ -26,13 +26,21 @@ describe('shares', () => {
     ]);
   });
 
-  test('a step changes only that zone, and the new total is announced', async () => {
+  test('a step changes only that zone', async () => {
     await launchStudio();
     await pressButton('Kiwi');
 
     await pressButton('Zone share: increase');
 
     expect(getZoneShares()).toEqual(['Red grapes 60%', 'Kiwi 41%']);
+  });
+
+  test('a step announces the new total', async () => {
+    await launchStudio();
+    await pressButton('Kiwi');
+
+    await pressButton('Zone share: increase');
+
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Total 101%');
   });
 
@@ -81,12 +89,19 @@ describe('shares', () => {
 });
 
 describe('adding and removing zones', () => {
-  test('"Add zone" adds an empty zone, which blocks Save', async () => {
+  test('"Add zone" adds an empty zone', async () => {
     await launchStudio();
 
     await pressLastButton('Add zone');
 
     expect(getZoneShares()).toEqual(['Red grapes 40%', 'Kiwi 27%', 'Empty zone 33%']);
+  });
+
+  test('an empty zone disables Save and says why', async () => {
+    await launchStudio();
+
+    await pressLastButton('Add zone');
+
     expect(screen.getByText('A zone needs fruit')).toBeOnTheScreen();
     expect(getButton('Save')).toBeDisabled();
   });
@@ -174,7 +189,7 @@ describe('Undo', () => {
     expect(getButton('Guests: 11')).toBeOnTheScreen();
   });
 
-  test('does not reach into the platter that was open before', async () => {
+  test('is disabled after another platter opens', async () => {
     await launchStudio(GARDEN_PARTY, { platters: [GARDEN_PARTY, OFFICE_LUNCH] });
     await pressButton('Split evenly');
     await pressButton('Save');
@@ -188,16 +203,28 @@ describe('Undo', () => {
 
 describe('with a screen reader', () => {
   test.each([
-    ['Increase share', ['Red grapes 40%', 'Kiwi 31%', 'Oranges 30%'], '31%, zone 2 of 3'],
-    ['Decrease share', ['Red grapes 40%', 'Kiwi 29%', 'Oranges 30%'], '29%, zone 2 of 3'],
-    ['Move up', ['Kiwi 30%', 'Red grapes 40%', 'Oranges 30%'], '30%, zone 1 of 3'],
-    ['Move down', ['Red grapes 40%', 'Oranges 30%', 'Kiwi 30%'], '30%, zone 3 of 3'],
-  ])('"%s" edits the zone and announces the result', async (label, expectedShares, expectedAnnouncement) => {
+    ['Increase share', ['Red grapes 40%', 'Kiwi 31%', 'Oranges 30%']],
+    ['Decrease share', ['Red grapes 40%', 'Kiwi 29%', 'Oranges 30%']],
+    ['Move up', ['Kiwi 30%', 'Red grapes 40%', 'Oranges 30%']],
+    ['Move down', ['Red grapes 40%', 'Oranges 30%', 'Kiwi 30%']],
+  ])('"%s" on the second zone gives %j', async (label, expectedShares) => {
     await launchStudio(THREE_ZONE_PLATTER);
 
     await performAccessibilityAction(getButton('Kiwi'), label);
 
     expect(getZoneShares()).toEqual(expectedShares);
+  });
+
+  test.each([
+    ['Increase share', '31%, zone 2 of 3'],
+    ['Decrease share', '29%, zone 2 of 3'],
+    ['Move up', '30%, zone 1 of 3'],
+    ['Move down', '30%, zone 3 of 3'],
+  ])('"%s" on the second zone announces "%s"', async (label, expectedAnnouncement) => {
+    await launchStudio(THREE_ZONE_PLATTER);
+
+    await performAccessibilityAction(getButton('Kiwi'), label);
+
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(expectedAnnouncement);
   });
 

@@ -25,13 +25,20 @@ describe.each([
   test('is saved intact', async () => {
     const { restartApp } = await launchStudio();
     await renamePlatter(name);
-    await pressTab('My Platters');
-    expect(screen.getByText(`“${name}” has unsaved changes.`)).toBeOnTheScreen();
 
     await pressButton('Save');
     await restartApp();
 
     expect(getPlatterNames()).toEqual([name]);
+  });
+
+  test('is intact in the leave guard', async () => {
+    await launchStudio();
+    await renamePlatter(name);
+
+    await pressTab('My Platters');
+
+    expect(screen.getByText(`“${name}” has unsaved changes.`)).toBeOnTheScreen();
   });
 
   test('is found by search', async () => {

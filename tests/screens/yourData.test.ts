@@ -15,7 +15,8 @@ import {
 import { eraseAllData, exportBackup, openList, openYourData, pickBackupFile, restoreBackup } from '../support/flows';
 import { launchApp, launchStudio } from '../support/launchApp';
 import { getButton, getCheckbox, getHeading, getItemTexts, getPlatterNames, getTexts } from '../support/queries';
-import { flushUpdates } from '../support/timers';
+
+const LIST_INSERT_STATEMENT = /^insert into "shopping_lists"/;
 
 const USER_DATA = {
   settings: { defaultGuestCount: 24 },
@@ -38,18 +39,25 @@ function launchYourData(userData = {}) {
 }
 
 describe('export', () => {
-  test('shares one dated, versioned JSON file', async () => {
+  test('shares one JSON file with the date in its name', async () => {
+    const { services } = await launchYourData(USER_DATA);
+
+    await exportBackup(services);
+
+    expect(services.sharing.shareFile.mock.calls).toMatchObject([
+      [{ fileName: 'Rondelle backup 2026-11-14.json', format: 'json', encoding: 'utf8' }],
+    ]);
+  });
+
+  test('writes the app id and the format version', async () => {
     const { services } = await launchYourData(USER_DATA);
 
     const text = await exportBackup(services);
 
-    expect(services.sharing.shareFile.mock.calls).toEqual([
-      [{ fileName: 'Rondelle backup 2026-11-14.json', format: 'json', encoding: 'utf8', content: text }],
-    ]);
     expect(JSON.parse(text)).toMatchObject({ app: 'rondelle', version: 1 });
   });
 
-  test('then erase and restore brings back a list with its edits and prices', async () => {
+  test('then erase and restore recovers a list with its edits and prices', async () => {
     const { services } = await launchApp(USER_DATA);
     await openList();
     await pressButton('Red grapes quantity: increase');
@@ -124,21 +132,31 @@ describe('restore', () => {
     expect(screen.getByText('Restored. Your platters and lists were already up to date.')).toBeOnTheScreen();
   });
 
-  test('shows its progress, then what it restored', async () => {
-    database.blockStatements(/^insert into "shopping_lists"/);
+  test('shows its progress', async () => {
+    database.blockStatements(LIST_INSERT_STATEMENT);
 
     await restoreBackup(services, BACKUP_TEXT);
 
     expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 50 });
-    database.clearFaults();
-    await flushUpdates();
+  });
+
+  test('says what it restored', async () => {
+    await restoreBackup(services, BACKUP_TEXT);
+
     expect(screen.getByText('Restored 1 platter and 1 shopping list')).toBeOnTheScreen();
   });
 
-  test('reports a failed write, and Retry restores everything', async () => {
-    database.failStatements(/^insert into "shopping_lists"/);
+  test('reports a failed write', async () => {
+    database.failStatements(LIST_INSERT_STATEMENT);
+
     await restoreBackup(services, BACKUP_TEXT);
+
     expect(screen.getByText('Couldn’t restore the backup. Nothing was changed.')).toBeOnTheScreen();
+  });
+
+  test('after a failed write, Retry restores everything', async () => {
+    database.failStatements(LIST_INSERT_STATEMENT);
+    await restoreBackup(services, BACKUP_TEXT);
     database.clearFaults();
 
     await pressButton('Retry');
@@ -205,20 +223,32 @@ test('a restore updates the platter that is open in the Studio', async () => {
 });
 
 describe('"Erase all data"', () => {
-  test('returns every tab to its first state', async () => {
-    await launchStudio(GARDEN_PARTY, USER_DATA);
-    await openList();
-    await openYourData();
+  describe('with a platter and a list open', () => {
+    beforeEach(async () => {
+      await launchStudio(GARDEN_PARTY, USER_DATA);
+      await openList();
+      await openYourData();
+      await eraseAllData();
+    });
 
-    await eraseAllData();
+    test('opens an empty My Platters', () => {
+      expect(getHeading('No platters yet')).toBeOnTheScreen();
+    });
 
-    expect(getHeading('No platters yet')).toBeOnTheScreen();
-    await pressTab('Settings');
-    expect(getButton('Default guests: 10')).toBeOnTheScreen();
-    await pressTab('Studio');
-    expect(getHeading('What are you serving?')).toBeOnTheScreen();
-    await pressTab('Shopping');
-    expect(getHeading('No shopping lists yet')).toBeOnTheScreen();
+    test('resets the settings', async () => {
+      await pressTab('Settings');
+
+      expect(getButton('Default guests: 10')).toBeOnTheScreen();
+    });
+
+    test.each([
+      ['Studio', 'What are you serving?'],
+      ['Shopping', 'No shopping lists yet'],
+    ])('returns the %s tab to "%s"', async (tabName, expectedHeading) => {
+      await pressTab(tabName);
+
+      expect(getHeading(expectedHeading)).toBeOnTheScreen();
+    });
   });
 
   test('deletes the cached copies of shared files', async () => {

@@ -12,27 +12,42 @@ import { getButton, getHeading, getPlatterNames, getSelectedTabName, getTexts } 
 const USER_DATA = { platters: [GARDEN_PARTY] };
 
 describe('at launch', () => {
-  test('a database that cannot open gets its own screen, and Retry finds the data', async () => {
-    const { services, startApp } = await installApp(USER_DATA);
-    services.openDatabase.mockRejectedValueOnce(new Error('unable to open database file'));
-    await startApp();
-    expect(getHeading('Rondelle can’t open your data')).toBeOnTheScreen();
+  describe('a database that cannot open', () => {
+    beforeEach(async () => {
+      const { services, startApp } = await installApp(USER_DATA);
+      services.openDatabase.mockRejectedValueOnce(new Error('unable to open database file'));
+      await startApp();
+    });
 
-    await pressButton('Retry');
+    test('gets its own screen', () => {
+      expect(getHeading('Rondelle can’t open your data')).toBeOnTheScreen();
+    });
 
-    expect(getPlatterNames()).toEqual(['Garden party']);
+    test('opens with its data after Retry', async () => {
+      await pressButton('Retry');
+
+      expect(getPlatterNames()).toEqual(['Garden party']);
+    });
   });
 
-  test('a database of a newer app gets its own screen and stays unchanged through Retry', async () => {
-    const { database, startApp } = await installApp(USER_DATA);
-    await database.executeSql('PRAGMA user_version = 99');
-    await startApp();
+  describe('after Retry, a database of a newer app', () => {
+    let app;
 
-    await pressButton('Retry');
+    beforeEach(async () => {
+      app = await installApp(USER_DATA);
+      await app.database.executeSql('PRAGMA user_version = 99');
+      await app.startApp();
+      await pressButton('Retry');
+    });
 
-    expect(getHeading('Update Rondelle to continue')).toBeOnTheScreen();
-    expect(await database.executeSql('PRAGMA user_version')).toEqual([[99]]);
-    expect(await database.executeSql('select name from platters')).toEqual([['Garden party']]);
+    test('still gets its own screen', () => {
+      expect(getHeading('Update Rondelle to continue')).toBeOnTheScreen();
+    });
+
+    test('is unchanged', async () => {
+      expect(await app.database.executeSql('PRAGMA user_version')).toEqual([[99]]);
+      expect(await app.database.executeSql('select name from platters')).toEqual([['Garden party']]);
+    });
   });
 
   test.each([
@@ -73,41 +88,58 @@ describe('at launch', () => {
   });
 });
 
-test('a render error shows the error boundary, and Retry brings the app back', async () => {
-  // React logs each error that a boundary catches.
-  console.error.mockImplementation(() => {});
-  const getCurrentDate = jest.fn(() => {
-    throw new Error('Injected render error');
+describe('after a render error', () => {
+  let getCurrentDate;
+
+  beforeEach(async () => {
+    // React logs each error that a boundary catches.
+    console.error.mockImplementation(() => {});
+    getCurrentDate = jest.fn(() => {
+      throw new Error('Injected render error');
+    });
+    await launchApp({ ...USER_DATA, services: { getCurrentDate } });
   });
-  await launchApp({ ...USER_DATA, services: { getCurrentDate } });
-  expect(getHeading('Something went wrong')).toBeOnTheScreen();
-  getCurrentDate.mockReturnValue(TODAY);
 
-  await pressButton('Retry');
+  test('the error boundary shows', () => {
+    expect(getHeading('Something went wrong')).toBeOnTheScreen();
+  });
 
-  expect(getPlatterNames()).toEqual(['Garden party']);
+  test('Retry renders the app again', async () => {
+    getCurrentDate.mockReturnValue(TODAY);
+
+    await pressButton('Retry');
+
+    expect(getPlatterNames()).toEqual(['Garden party']);
+  });
 });
 
-describe('a link', () => {
+describe('a launch from a link', () => {
   test('to a platter opens it in the Studio', async () => {
     await launchApp({ ...USER_DATA, url: `/platter/${GARDEN_PARTY.id}` });
 
     expect(getButton('Rename Garden party')).toBeOnTheScreen();
   });
 
-  test.each([
+  describe.each([
     ['/platter/missing', 'Platter not found'],
     ['/shopping/missing', 'List not found'],
     ['/fruit/durian', 'Fruit not found'],
     ['/no/such/route', 'Page not found'],
     ['/prep-plan', 'Platter not found'],
     ['/pick-fruit?zoneId=missing', 'Platter not found'],
-  ])('to %s shows "%s" with a way home', async (url, expectedHeading) => {
-    await launchApp({ ...USER_DATA, url });
-    expect(getHeading(expectedHeading)).toBeOnTheScreen();
+  ])('to %s', (url, expectedHeading) => {
+    beforeEach(async () => {
+      await launchApp({ ...USER_DATA, url });
+    });
 
-    await pressButton('Go to My Platters');
+    test(`shows "${expectedHeading}"`, () => {
+      expect(getHeading(expectedHeading)).toBeOnTheScreen();
+    });
 
-    expect(getSelectedTabName()).toBe('My Platters');
+    test('offers a button that opens My Platters', async () => {
+      await pressButton('Go to My Platters');
+
+      expect(getSelectedTabName()).toBe('My Platters');
+    });
   });
 });

@@ -1,5 +1,6 @@
 import { PLATE_COLORS } from '@/catalog/plateColors';
-import { DARK_COLORS, LIGHT_COLORS } from '@/theme/tokens';
+
+import { DARK_COLORS, LIGHT_COLORS } from '../tokens';
 
 /** Each foreground token, with the backgrounds on which the components draw it as text. */
 const TEXT_BACKGROUNDS = {
