@@ -1,4 +1,4 @@
-import { REFRESH_TIMEOUT_MS } from '@/domain/seasonOverrides';
+import { REFRESH_TIMEOUT_MS } from '@/domain/seasonApi';
 import { MONTHS } from '@/domain/seasons';
 import type { SeasonSource } from '@/services/types';
 

@@ -1,9 +1,9 @@
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
-import { etag, RETAINED_304_HEADERS } from 'hono/etag';
+import { etag,RETAINED_304_HEADERS } from 'hono/etag';
 
 import type { SeasonEntry } from './overridesFile';
-import { SEASON_OVERRIDES_PATH } from '../../src/domain/seasonOverrides';
+import { SEASON_OVERRIDES_PATH } from '../../src/domain/seasonApi';
 
 const ALLOWED_METHODS = ['GET', 'HEAD', 'OPTIONS'];
 const NOT_MODIFIED_HEADERS = [...RETAINED_304_HEADERS, 'access-control-allow-origin', 'access-control-expose-headers'];

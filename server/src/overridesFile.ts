@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import * as z from 'zod/mini';
+import { z } from 'zod/mini';
 
 import fruits from '../../src/catalog/fruits.json';
 import { seasonEntrySchema, seasonPayloadSchema } from '../../src/domain/seasonOverrides';

@@ -26,9 +26,18 @@ function inflectName(name: string): string[] {
   return [...new Set([singular, `${singular}s`, esPlural])];
 }
 
+/** The catalog's names never change, so each is inflected and normalized once and not at every keystroke. */
+const formsByName = new Map<string, string[][]>();
+
+function getNameForms(name: string): string[][] {
+  const forms = formsByName.get(name) ?? inflectName(name).map(splitWords);
+  formsByName.set(name, forms);
+  return forms;
+}
+
 /** Returns the index of the first matcher that accepts one of `names`, or Infinity when none does. */
 function rankNames(names: string[], queryWords: string[]): number {
-  const nameForms = names.flatMap(inflectName).map(splitWords);
+  const nameForms = names.flatMap(getNameForms);
   const matcherIndex = NAME_MATCHERS.findIndex((isMatch) => nameForms.some((words) => isMatch(words, queryWords)));
   return matcherIndex === -1 ? Infinity : matcherIndex;
 }

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/mini';
 
 import { BACKUP_APP_ID, BACKUP_VERSION, REPLACEMENT_CHARACTER, type Backup } from './backup';
 import { createBackupSchema } from './schemas/backup';

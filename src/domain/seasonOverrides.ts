@@ -1,12 +1,7 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/mini';
 
 import { MONTHS } from './seasons';
 import { REGIONS, type Region } from './settings';
-
-export const SEASON_OVERRIDES_PATH = '/season-overrides';
-
-/** The deadline for a whole refresh, the response body included. */
-export const REFRESH_TIMEOUT_MS = 10_000;
 
 export type SeasonOverride = {
   fruitId: string;

@@ -1,8 +1,6 @@
 import { useQuery, type QueryKey } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
+import { usePathname } from 'expo-router';
 
-import type { Database } from '@/db/database';
 import {
   addShoppingListPlatters,
   createShoppingList,
@@ -19,44 +17,25 @@ import { useServices } from '@/services/ServicesContext';
 
 import { useFruitsById } from './fruits';
 import { QUERY_KEYS } from './queryKeys';
-import {
-  createPagedQuery,
-  usePagedQuery,
-  type PagedQuery,
-  type PagedQueryResult,
-  type QueryResult,
-} from './queryResults';
+import { createPagedQuery, usePagedQuery, type PagedQueryResult, type QueryResult } from './queryResults';
 import { useRuntime } from './runtime';
 import { useAction, type Action } from './useAction';
 import { useOptimisticAction } from './useOptimisticAction';
 
-const PREFETCH_DELAY_MS = 500;
 const OVERVIEW_QUERY_KEY = [...QUERY_KEYS.shoppingLists, 'overview'];
 
 function getListQueryKey(listId: string): QueryKey {
   return [...QUERY_KEYS.shoppingLists, 'list', listId];
 }
 
-function createOverviewQuery(database: Database): PagedQuery<ListWithPlatters> {
-  return createPagedQuery(OVERVIEW_QUERY_KEY, (page) => listShoppingLists(database, page));
-}
-
 export function useShoppingLists(): PagedQueryResult<ListWithPlatters> {
   const { database } = useRuntime();
-  // Unsubscribed under an open list, so that checking an item does not reload every list.
-  return usePagedQuery({ ...createOverviewQuery(database), subscribed: useIsFocused() });
-}
-
-/** Loads the lists once the launch is over, so that the Shopping tab opens without a loading state. */
-export function useShoppingListsPrefetch(): void {
-  const { database, queryClient } = useRuntime();
-  useEffect(() => {
-    const timeoutId = setTimeout(
-      () => queryClient.prefetchInfiniteQuery(createOverviewQuery(database)),
-      PREFETCH_DELAY_MS,
-    );
-    return () => clearTimeout(timeoutId);
-  }, [database, queryClient]);
+  const isListOpen = usePathname().startsWith('/shopping/');
+  return usePagedQuery({
+    ...createPagedQuery(OVERVIEW_QUERY_KEY, (page) => listShoppingLists(database, page)),
+    // Checking an item must not reload every list.
+    subscribed: !isListOpen,
+  });
 }
 
 /** Null when no list has this id. */

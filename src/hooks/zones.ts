@@ -4,6 +4,7 @@ import { calculateFruitQuantity, type PurchaseQuantity } from '@/domain/portions
 import { addEmptyZone, updateZone } from '@/domain/zones';
 import { useServices } from '@/services/ServicesContext';
 
+import { useDeferredGuestCount } from './deferredGuestCount';
 import { useFruitsById } from './fruits';
 import { useDraftActions, useOpenDraft } from './runtime';
 
@@ -46,5 +47,6 @@ export function useZoneSharePct(zoneId: string): number {
 
 export function useFruitQuantity(fruitId: string | null): PurchaseQuantity | undefined {
   const fruitsById = useFruitsById();
-  return useOpenDraft((draft) => calculateFruitQuantity(draft, fruitId, fruitsById));
+  const guestCount = useDeferredGuestCount();
+  return useOpenDraft((draft) => calculateFruitQuantity({ ...draft, guestCount }, fruitId, fruitsById));
 }

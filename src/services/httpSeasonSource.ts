@@ -1,7 +1,7 @@
 // A named import is evaluated at its first use; the default import would be evaluated at launch.
 import { create as createHttpClient } from 'axios';
 
-import { REFRESH_TIMEOUT_MS, SEASON_OVERRIDES_PATH } from '@/domain/seasonOverrides';
+import { REFRESH_TIMEOUT_MS, SEASON_OVERRIDES_PATH } from '@/domain/seasonApi';
 
 import type { SeasonSource } from './types';
 

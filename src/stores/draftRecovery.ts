@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/mini';
 import type { StoreApi } from 'zustand';
 
 import { createDesignSchema } from '@/domain/schemas/design';

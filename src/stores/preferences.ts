@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/mini';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { KeyValueStorage } from '@/services/types';

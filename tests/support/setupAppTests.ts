@@ -8,6 +8,10 @@ jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
 );
 
+// React Native installs these from native code, which Jest does not run.
+globalThis.requestIdleCallback = (callback) => setTimeout(callback);
+globalThis.cancelIdleCallback = (callbackId) => clearTimeout(callbackId);
+
 const consoleMessages = [];
 
 beforeEach(() => {

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/mini';
 
 import { FRUIT_CATEGORIES } from '@/domain/fruit';
 import { CAUTIONS, PREP_STAGES } from '@/domain/prepPlan';

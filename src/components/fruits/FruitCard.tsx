@@ -33,15 +33,14 @@ export const FruitCard = memo(function FruitCard({ fruit, month, width, onOpen, 
   const isFruitInSeason = isInSeason(fruit, month);
   const seasonText = t(isFruitInSeason ? 'fruits.inSeason' : 'fruits.outOfSeason');
   // One flavor and one fruit, chosen to fit on a line. The detail lists them all.
-  const pairingLabels = [
-    capitalizeText(findShortestLabel(fruit.pairingTags)),
-    findShortestLabel(fruit.pairsWith.map((fruitId) => getFruit(fruitsById, fruitId).name)),
-  ];
+  const flavorLabel = capitalizeText(findShortestLabel(fruit.pairingTags));
+  const pairedFruitLabel = findShortestLabel(fruit.pairsWith.map((fruitId) => getFruit(fruitsById, fruitId).name));
+  const pairingText = t('fruits.pairsWithName', { name: formatList([flavorLabel, pairedFruitLabel]) });
 
   return (
     <View style={{ width }}>
       <TouchableCard
-        aria-label={joinDetails(fruit.name, seasonText, t('fruits.pairsWithName', { name: formatList(pairingLabels) }))}
+        aria-label={joinDetails(fruit.name, seasonText, pairingText)}
         onPress={() => onOpen(fruit.id)}
         style={styles.card}
       >
@@ -59,9 +58,8 @@ export const FruitCard = memo(function FruitCard({ fruit, month, width, onOpen, 
           </AppText>
         </View>
         <View style={styles.pairings}>
-          {pairingLabels.map((label) => (
-            <Tag key={label} label={label} />
-          ))}
+          <Tag label={flavorLabel} />
+          <Tag label={pairedFruitLabel} />
         </View>
       </TouchableCard>
       {onPick && (

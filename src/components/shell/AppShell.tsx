@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { FruitsProvider } from '@/hooks/fruits';
 import { usePreferences } from '@/hooks/runtime';
 import { useSeasonRefreshOnLaunch } from '@/hooks/seasonOverrides';
-import { useShoppingListsPrefetch } from '@/hooks/shoppingLists';
 import { TodayProvider } from '@/hooks/today';
 
 import { ThemedRoot } from './ThemedRoot';
@@ -15,7 +14,6 @@ import { OverlayHost } from '../ui/Overlay';
 export function AppShell(): ReactNode {
   const appearance = usePreferences((preferences) => preferences.appearance);
   useSeasonRefreshOnLaunch();
-  useShoppingListsPrefetch();
 
   return (
     <ThemedRoot appearance={appearance}>

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { t } from 'i18next';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
 import { useDraft, useDraftActions } from '@/hooks/runtime';
@@ -25,18 +25,43 @@ const MAX_LABEL_SCALE = 1.2;
 /** VoiceOver announces no role for "tab". */
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
+type TabButtonProps = { tab: (typeof TABS)[number]; isActive: boolean; onPress: (routeName: string) => void };
+
+const TabButton = memo(function TabButton({
+  tab: { routeName, labelKey, icon },
+  isActive,
+  onPress,
+}: TabButtonProps): ReactNode {
+  const color = isActive ? 'brand' : 'textSecondary';
+  return (
+    <Touchable
+      role={TAB_ROLE}
+      aria-label={t(labelKey)}
+      aria-selected={isActive}
+      onPress={() => onPress(routeName)}
+      style={[layout.centered, useStyles().tab]}
+    >
+      <Icon name={isActive ? icon : `${icon}-outline`} size={24} color={color} />
+      <AppText variant="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+        {t(labelKey)}
+      </AppText>
+    </Touchable>
+  );
+});
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const { requestLeave } = useDraftActions();
   const isZonePanelOpen = useDraft((draftState) => draftState.isZonePanelOpen);
-  const activeRoute = state.routes[state.index];
-  const isStudioActive = activeRoute.name === 'studio';
+  const activeRouteName = state.routes[state.index].name;
 
   function handleTabPress(routeName: string): void {
+    const { routes, index } = navigation.getState();
+    const activeRoute = routes[index];
     if (routeName === activeRoute.name) {
       // A nested stack responds to this event by returning to its first screen.
       navigation.emit({ type: 'tabPress', target: activeRoute.key, canPreventDefault: true });
-    } else if (isStudioActive) {
+    } else if (activeRoute.name === 'studio') {
       requestLeave(() => navigation.navigate(routeName));
     } else {
       navigation.navigate(routeName);
@@ -44,29 +69,18 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   }
 
   // The zone panel takes the tab bar's space, so that the ring stays visible above it.
-  if (isStudioActive && isZonePanelOpen) return null;
+  if (activeRouteName === 'studio' && isZonePanelOpen) return null;
 
   return (
     <View role="tablist" testID="tab-bar" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {TABS.map(({ routeName, labelKey, icon }) => {
-        const isActive = routeName === activeRoute.name;
-        const color = isActive ? 'brand' : 'textSecondary';
-        return (
-          <Touchable
-            key={routeName}
-            role={TAB_ROLE}
-            aria-label={t(labelKey)}
-            aria-selected={isActive}
-            onPress={() => handleTabPress(routeName)}
-            style={[layout.centered, styles.tab]}
-          >
-            <Icon name={isActive ? icon : `${icon}-outline`} size={24} color={color} />
-            <AppText variant="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
-              {t(labelKey)}
-            </AppText>
-          </Touchable>
-        );
-      })}
+      {TABS.map((tab) => (
+        <TabButton
+          key={tab.routeName}
+          tab={tab}
+          isActive={tab.routeName === activeRouteName}
+          onPress={handleTabPress}
+        />
+      ))}
     </View>
   );
 }

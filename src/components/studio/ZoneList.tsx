@@ -15,7 +15,7 @@ import { clampNumber } from '@/domain/numbers';
 import { MAX_ZONE_COUNT } from '@/domain/platter';
 import { moveZone } from '@/domain/zones';
 import { useDraft, useDraftActions, useOpenDraft } from '@/hooks/runtime';
-import { useHasPainted } from '@/hooks/useHasPainted';
+import { useHasBeenIdle } from '@/hooks/useHasBeenIdle';
 import { SPACING } from '@/theme/tokens';
 
 import { SeasonNotice } from './SeasonNotice';
@@ -52,7 +52,7 @@ export function ZoneList({ onSwap }: Props): ReactNode {
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [isRingScrolledAway, setIsRingScrolledAway] = useState(false);
 
-  const hasPainted = useHasPainted();
+  const showsAllRows = useHasBeenIdle();
   const zoneIds = useOpenDraft((draft) => draft.zones.map((zone) => zone.id));
   const ringSize = calculateRingSize(width, viewportHeight, isZonePanelOpen);
 
@@ -88,7 +88,7 @@ export function ZoneList({ onSwap }: Props): ReactNode {
     <View style={layout.fill} onLayout={handleLayout}>
       <ReorderableList
         ref={listRef}
-        data={hasPainted ? zoneIds : zoneIds.slice(0, FIRST_FRAME_ROW_COUNT)}
+        data={showsAllRows ? zoneIds : zoneIds.slice(0, FIRST_FRAME_ROW_COUNT)}
         keyExtractor={(zoneId) => zoneId}
         initialNumToRender={MAX_ZONE_COUNT}
         renderItem={({ item: zoneId, index }) => (
@@ -104,7 +104,7 @@ export function ZoneList({ onSwap }: Props): ReactNode {
             />
           </View>
         }
-        ListFooterComponent={hasPainted ? <ZoneListFooter /> : null}
+        ListFooterComponent={showsAllRows ? <ZoneListFooter /> : null}
         onReorder={({ from, to }) => editZones((zones) => moveZone(zones, from, to))}
         panGesture={reorderGesture}
         onScroll={handleScroll}

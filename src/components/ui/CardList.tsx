@@ -1,7 +1,8 @@
 import { useScrollToTop } from 'expo-router';
-import { useDeferredValue, useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 
+import { useHasBeenIdle } from '@/hooks/useHasBeenIdle';
 import { SPACING } from '@/theme/tokens';
 
 import { useScreenContentStyle } from './screenContent';
@@ -22,12 +23,18 @@ type Props<Element> = FlatListProps<Element> & {
 };
 
 /** A virtualized column of cards. */
-export function CardList<Element>({ data, isEdgeToEdge, resultKey = '', ...listProps }: Props<Element>): ReactNode {
+export function CardList<Element>({
+  data,
+  isEdgeToEdge,
+  resultKey = '',
+  onEndReached,
+  ...listProps
+}: Props<Element>): ReactNode {
   const columnCount = listProps.numColumns ?? 1;
   const initialRowCount = Math.ceil(INITIAL_CARD_COUNT / columnCount);
   const listRef = useRef<FlatList<Element>>(null);
   const scrollOffset = useRef(0);
-  const hasPaintedResult = useDeferredValue<string | null>(resultKey, null) === resultKey;
+  const showsAllCards = useHasBeenIdle(resultKey);
   useScrollToTop(listRef);
 
   useEffect(() => {
@@ -37,7 +44,8 @@ export function CardList<Element>({ data, isEdgeToEdge, resultKey = '', ...listP
   return (
     <FlatList
       ref={listRef}
-      data={hasPaintedResult ? data : data.slice(0, initialRowCount * columnCount)}
+      data={showsAllCards ? data : data.slice(0, initialRowCount * columnCount)}
+      onEndReached={showsAllCards ? onEndReached : null}
       initialNumToRender={initialRowCount}
       maxToRenderPerBatch={3}
       windowSize={4}

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { useForm, type Control, type UseFormReturn } from 'react-hook-form';
-import * as z from 'zod/mini';
+import { z } from 'zod/mini';
 
 import { MAX_NAME_LENGTH } from '@/domain/names';
 import { nameSchema } from '@/domain/schemas/fields';

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import * as z from 'zod/mini';
+import { z } from 'zod/mini';
 
 import { createIntegerTextSchema } from '@/domain/schemas/fields';
 import { useFormatters } from '@/hooks/runtime';

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/mini';
 
 import type { Backup } from '../backup';
 import { findZoneProblem } from '../designs';

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/mini';
 
 import { countCodePoints, MAX_NAME_LENGTH, normalizeName } from '../names';
 import { MAX_GUEST_COUNT, MIN_GUEST_COUNT } from '../platter';

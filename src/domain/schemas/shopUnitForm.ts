@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/mini';
 
 import type { ShopUnit } from '../catalog';
 import { UNIT_LABELS, type UnitLabel } from '../fruit';

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 
 import { getRequestListener } from '@hono/node-server';
-import * as z from 'zod/mini';
+import { z } from 'zod/mini';
 
 import { parseSeasonOverrides } from '@/domain/seasonOverrides';
 
