@@ -2,7 +2,7 @@ import { arc as createArcGenerator } from 'd3-shape';
 import sharp, { type PngOptions, type Sharp } from 'sharp';
 
 import { PLATE_COLORS } from '@/catalog/plateColors';
-import { calculateZoneArcs, polarToPoint } from '@/domain/ringGeometry';
+import { calculateZoneArcs, convertPolarToPoint } from '@/domain/ringGeometry';
 
 import { buildDrawingMarkup, DRAWING_LENGTH, loadDrawing } from './drawings';
 import { applyShadow, defineShadow, rasterizeMarkup, type Shadow } from './svg';
@@ -42,7 +42,7 @@ async function buildEmblemMarkup(): Promise<string> {
     }),
   );
   const dividers = arcs.map((arc) => {
-    const { x, y } = polarToPoint(arc.startAngle, SLICE_RADIUS);
+    const { x, y } = convertPolarToPoint(arc.startAngle, SLICE_RADIUS);
     return `<line x2="${x}" y2="${y}"/>`;
   });
   return `<circle r="${PLATE_RADIUS}" fill="${PLATE_COLORS.plate}" stroke="${PLATE_COLORS.rim}" stroke-width="0.8"/>

@@ -32,7 +32,7 @@ export function calculateZoneArcs(shares: number[]): Arc[] {
   });
 }
 
-export function polarToPoint(angle: number, radius: number): Point {
+export function convertPolarToPoint(angle: number, radius: number): Point {
   'worklet';
   return { x: radius * Math.sin(angle), y: -radius * Math.cos(angle) };
 }

@@ -1,4 +1,4 @@
-import { type Arc, FULL_TURN, polarToPoint, RING_INNER_RADIUS, RING_OUTER_RADIUS } from './ringGeometry';
+import { type Arc, FULL_TURN, convertPolarToPoint, RING_INNER_RADIUS, RING_OUTER_RADIUS } from './ringGeometry';
 
 export type RingDetail = 'full' | 'thumbnail';
 
@@ -80,7 +80,7 @@ function placePieces(angles: number[], row: Row, rowIndex: number, shape: PieceS
     const radiusJitter = calculateJitter(JITTER_SEEDS.radius, rowIndex, pieceIndex) * RADIUS_JITTER_RATIO;
     const sizeJitter = calculateJitter(JITTER_SEEDS.size, rowIndex, pieceIndex) * SIZE_JITTER_RATIO;
     const rotationJitter = calculateJitter(JITTER_SEEDS.rotation, rowIndex, pieceIndex) * shape.rotationJitter;
-    const { x, y } = polarToPoint(angle, row.radius + radiusJitter * row.pieceLength);
+    const { x, y } = convertPolarToPoint(angle, row.radius + radiusJitter * row.pieceLength);
     return {
       x,
       y,

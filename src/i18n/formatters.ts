@@ -1,8 +1,8 @@
 import { t } from 'i18next';
 
+import { getFractionDigitCount, getMajorAmount } from '@/domain/currencies';
 import type { Fruit, Price, PurchaseUnit } from '@/domain/fruit';
 import type { Units } from '@/domain/platter';
-import { getFractionDigitCount, getMajorAmount } from '@/domain/prices';
 import { createWeightFormatter, type WeightFormatter } from '@/domain/weights';
 
 import { formatUnitNoun } from './phrases';

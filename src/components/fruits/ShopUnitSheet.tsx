@@ -3,9 +3,9 @@ import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
+import { formatPriceInput, REGION_CURRENCY_CODES } from '@/domain/currencies';
 import { UNIT_LABELS, type Fruit } from '@/domain/fruit';
 import type { Units } from '@/domain/platter';
-import { formatPriceInput, REGION_CURRENCY_CODES } from '@/domain/prices';
 import { MAX_UNIT_WEIGHT_G } from '@/domain/schemas/fields';
 import { createShopUnitFormSchema } from '@/domain/schemas/shopUnitForm';
 import { formatWeightInput, WEIGHT_UNITS_BY_SYSTEM } from '@/domain/weights';

@@ -6,7 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import type { DividerRange, ZoneEdge } from '@/domain/dividers';
 import { clampNumber } from '@/domain/numbers';
-import { FULL_TURN, polarToPoint, type Point } from '@/domain/ringGeometry';
+import { FULL_TURN, convertPolarToPoint, type Point } from '@/domain/ringGeometry';
 import { calculatePointAngle, unwrapAngle } from '@/domain/ringHitTest';
 import { createThemedStyles } from '@/theme/theme';
 import { RADIUS, TOUCH_TARGET } from '@/theme/tokens';
@@ -57,7 +57,7 @@ export function DividerHandle({
     .withTestId(`${edge}-divider`)
     .minDistance(0)
     .onBegin(({ absoluteX, absoluteY }) => {
-      const offset = polarToPoint(angle, orbitRadius);
+      const offset = convertPolarToPoint(angle, orbitRadius);
       const ringCenter = { x: absoluteX - offset.x, y: absoluteY - offset.y };
       drag.set({
         ...range,
@@ -88,7 +88,7 @@ export function DividerHandle({
   const orbitStyle = useAnimatedStyle(() => {
     const currentDrag = drag.get();
     const handleAngle = currentDrag ? currentDrag.startAngle + currentDrag.deltaPct * currentDrag.anglePerPct : angle;
-    const { x, y } = polarToPoint(handleAngle, orbitRadius);
+    const { x, y } = convertPolarToPoint(handleAngle, orbitRadius);
     return { transform: [{ translateX: x }, { translateY: y }, { rotate: `${handleAngle}rad` }] };
   });
 

@@ -2,7 +2,7 @@ import { arc as createArcGenerator } from 'd3-shape';
 import type { ReactNode } from 'react';
 import { Path } from 'react-native-svg';
 
-import { buildSectorPath, polarToPoint, type Arc } from '@/domain/ringGeometry';
+import { buildSectorPath, convertPolarToPoint, type Arc } from '@/domain/ringGeometry';
 import { useColors } from '@/theme/theme';
 
 import { RIM_RADIUS } from './DividerHandle';
@@ -32,6 +32,6 @@ export function SelectionOutline({ arc }: { arc: Arc }): ReactNode {
 type BadgeProps = { angle: number; ringSize: number };
 
 export function RimBadge({ angle, ringSize }: BadgeProps): ReactNode {
-  const { x, y } = polarToPoint(angle, (RIM_RADIUS * ringSize) / 2);
+  const { x, y } = convertPolarToPoint(angle, (RIM_RADIUS * ringSize) / 2);
   return <SeasonBadge testID="season-badge" style={{ transform: [{ translateX: x }, { translateY: y }] }} />;
 }

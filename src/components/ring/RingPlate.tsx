@@ -4,7 +4,13 @@ import { Circle, Path } from 'react-native-svg';
 import { getFruitArt } from '@/catalog/fruitArt';
 import { PLATE_COLORS } from '@/catalog/plateColors';
 import type { ZoneShare } from '@/domain/platter';
-import { buildSectorPath, polarToPoint, RING_INNER_RADIUS, RING_OUTER_RADIUS, type Arc } from '@/domain/ringGeometry';
+import {
+  buildSectorPath,
+  convertPolarToPoint,
+  RING_INNER_RADIUS,
+  RING_OUTER_RADIUS,
+  type Arc,
+} from '@/domain/ringGeometry';
 
 import { CANVAS_RADIUS, RingCanvas } from './RingCanvas';
 
@@ -15,7 +21,7 @@ const Sector = memo(function Sector({ fruitId, startAngle, endAngle }: Arc & Pic
   const path = buildSectorPath({ startAngle, endAngle }, CANVAS_RADIUS);
   if (fruitId !== null) return <Path d={path} fill={getFruitArt(fruitId).sectorColor} />;
 
-  const { x, y } = polarToPoint((startAngle + endAngle) / 2, PLUS_RADIUS * CANVAS_RADIUS);
+  const { x, y } = convertPolarToPoint((startAngle + endAngle) / 2, PLUS_RADIUS * CANVAS_RADIUS);
   return (
     <>
       <Path d={path} fill={PLATE_COLORS.well} stroke={EMPTY_ZONE_STROKE} strokeWidth={0.9} strokeDasharray="3 3" />

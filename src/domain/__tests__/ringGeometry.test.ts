@@ -1,4 +1,4 @@
-import { buildSectorPath, calculateZoneArcs, FULL_TURN, polarToPoint } from '../ringGeometry';
+import { buildSectorPath, calculateZoneArcs, FULL_TURN, convertPolarToPoint } from '../ringGeometry';
 
 function calculateArcDegrees(shares: number[]): number[][] {
   return calculateZoneArcs(shares).map((arc) =>
@@ -44,13 +44,13 @@ describe('calculateZoneArcs', () => {
   });
 });
 
-describe('polarToPoint', () => {
+describe('convertPolarToPoint', () => {
   test('maps angle 0 to the top', () => {
-    expect(polarToPoint(0, 2)).toEqual({ x: 0, y: -2 });
+    expect(convertPolarToPoint(0, 2)).toEqual({ x: 0, y: -2 });
   });
 
   test('maps a quarter turn to the right', () => {
-    expect(polarToPoint(Math.PI / 2, 2)).toEqual({ x: 2, y: expect.closeTo(0) });
+    expect(convertPolarToPoint(Math.PI / 2, 2)).toEqual({ x: 2, y: expect.closeTo(0) });
   });
 });
 

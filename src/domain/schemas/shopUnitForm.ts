@@ -1,8 +1,8 @@
 import { z } from 'zod/mini';
 
 import type { ShopUnit } from '../catalog';
+import { parsePriceMinor } from '../currencies';
 import { UNIT_LABELS, type UnitLabel } from '../fruit';
-import { parsePriceMinor } from '../prices';
 import { parseWeightG, WEIGHT_UNITS, type WeightUnit } from '../weights';
 import { priceMinorSchema, unitWeightSchema } from './fields';
 
