@@ -14,6 +14,11 @@ function createClock(startDate: Date | null): () => Date {
   return () => new Date(Date.now() + offsetMs);
 }
 
+/** The app reads the date in its first render, so this error reaches the error boundary. */
+function throwRenderError(): never {
+  throw new Error('Injected fault: crash');
+}
+
 export function createDevServices(seasonApiUrl: string, { sample, seasonSource, fault, today }: DevOptions): Services {
   const deviceServices = createDeviceServices(seasonApiUrl);
   const getCurrentDate = createClock(today);
@@ -28,7 +33,7 @@ export function createDevServices(seasonApiUrl: string, { sample, seasonSource, 
     ...deviceServices,
     ...(Platform.OS === 'web' ? browserServices : {}),
     openDatabase,
-    getCurrentDate,
+    getCurrentDate: fault === 'crash' ? throwRenderError : getCurrentDate,
     seasonSource: seasonSource ? createFakeSeasonSource(seasonSource) : deviceServices.seasonSource,
   };
 }

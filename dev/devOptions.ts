@@ -4,8 +4,10 @@ export type SeasonScenario = (typeof SEASON_SCENARIOS)[number];
 const SAMPLES = ['everyday', 'extreme'] as const;
 export type SampleName = (typeof SAMPLES)[number];
 
-const FAULTS = ['open', 'newerDatabase', 'read', 'stalledRead', 'write'] as const;
+const FAULTS = ['open', 'newerDatabase', 'read', 'stalledRead', 'write', 'crash'] as const;
 export type Fault = (typeof FAULTS)[number];
+
+const TEXT_SCALES = ['1.3', '2'] as const;
 
 export type DevOptions = {
   sample: SampleName | null;
@@ -14,6 +16,8 @@ export type DevOptions = {
   fault: Fault | null;
   /** The date at which the app's clock starts. */
   today: Date | null;
+  /** The text size of the browser preview. */
+  textScale: number;
 };
 
 function parseChoice<Choice extends string>(
@@ -44,5 +48,6 @@ export function parseDevOptions(queryString: string): DevOptions {
     seasonSource: parseChoice(params, 'seasonSource', SEASON_SCENARIOS),
     fault: parseChoice(params, 'fault', FAULTS),
     today: parseDate(params.get('today')),
+    textScale: Number(parseChoice(params, 'textScale', TEXT_SCALES) ?? 1),
   };
 }

@@ -2,8 +2,10 @@
 import '@expo/metro-runtime';
 
 import { registerApp } from '@/registerApp';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
+import { emulateBrowserTextScale } from './browserTextScale';
 import { createDevServices } from './createDevServices';
 import { parseDevOptions } from './devOptions';
 
@@ -14,4 +16,5 @@ const options = parseDevOptions(`${location.search}&${process.env.EXPO_PUBLIC_DE
 
 // A phone detaches inactive tabs by default. Without this call the browser lays out and paints them all.
 enableScreens();
+if (Platform.OS === 'web' && options.textScale !== 1) emulateBrowserTextScale(options.textScale);
 registerApp(createDevServices(seasonApiUrl, options));

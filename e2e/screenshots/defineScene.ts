@@ -1,15 +1,28 @@
+import { rgb } from 'd3-color';
+
+import { DARK_COLORS, LIGHT_COLORS } from '@/theme/tokens';
+
 import { findInaccessibleControls } from '../support/accessibility';
+import { setDefaultDevOptions } from '../support/actions';
 import { PHONE, SMALL_PHONE } from '../support/browser';
 import { expect, test } from '../support/fixtures';
 
 const OUTPUT_DIRECTORY = 'dist/screenshots';
 const ANIMATION_TIMEOUT_MS = 600;
-const DEVICES = { '390': PHONE, '320': SMALL_PHONE };
+const BACKGROUND_COLORS = {
+  dark: rgb(DARK_COLORS.background).formatRgb(),
+  light: rgb(LIGHT_COLORS.background).formatRgb(),
+};
+const DEVICES = { '390': PHONE, '320': SMALL_PHONE, 'large-text': { ...PHONE, devOptions: { textScale: 2 } } };
 
-/** Runs `playScene` on each phone size. Its `captureScreen` saves the screen in both appearances and audits its controls. */
+/**
+ * Runs `playScene` on each phone size and with text at 200%. Its `captureScreen` saves the screen in both appearances
+ * and audits its controls.
+ */
 export function defineScene(title, playScene) {
-  for (const [deviceName, { viewport, insets }] of Object.entries(DEVICES)) {
+  for (const [deviceName, { viewport, insets, devOptions }] of Object.entries(DEVICES)) {
     test(`${title} @${deviceName}`, async ({ page }) => {
+      setDefaultDevOptions(page, devOptions);
       await page.setViewportSize(viewport);
       const session = await page.context().newCDPSession(page);
       await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
@@ -18,7 +31,7 @@ export function defineScene(title, playScene) {
         await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
         for (const colorScheme of ['dark', 'light']) {
           await page.emulateMedia({ colorScheme });
-          await page.waitForTimeout(150);
+          await expect(page.locator('body')).toHaveCSS('background-color', BACKGROUND_COLORS[colorScheme]);
           await page.screenshot({
             animations: 'disabled',
             path: `${OUTPUT_DIRECTORY}/${deviceName}-${colorScheme}/${name}.png`,

@@ -12,7 +12,7 @@ defineScene('failures', async (page, captureScreen) => {
   await submitSheetField(page, 'Saturday market', 'Create list');
   await captureScreen('failure-create-list');
 
-  for (const fault of ['open', 'newerDatabase', 'read']) {
+  for (const fault of ['open', 'newerDatabase', 'read', 'crash']) {
     await openApp(page, { fault });
     await getControl(page, 'Retry').waitFor();
     await captureScreen(`failure-${fault}`);
@@ -21,7 +21,18 @@ defineScene('failures', async (page, captureScreen) => {
   await openApp(page, { fault: 'stalledRead' }, '/shopping');
   await getControl(page, 'Loading', 'progressbar').waitFor();
   await captureScreen('failure-loading');
-  await openApp(page, {}, '/platter/unknown');
-  await getControl(page, 'Go to My Platters').waitFor();
-  await captureScreen('failure-not-found');
+});
+
+defineScene('broken links', async (page, captureScreen) => {
+  const pathnamesBySubject = {
+    platter: '/platter/unknown',
+    list: '/shopping/unknown',
+    fruit: '/fruit/unknown',
+    page: '/unknown',
+  };
+  for (const [subject, pathname] of Object.entries(pathnamesBySubject)) {
+    await openApp(page, {}, pathname);
+    await getControl(page, 'Go to My Platters').waitFor();
+    await captureScreen(`failure-${subject}-not-found`);
+  }
 });

@@ -23,3 +23,17 @@ defineScene('fruit catalog', async (page, captureScreen) => {
   await pressControl(page, 'Honey');
   await captureScreen('fruits-pairing');
 });
+
+defineScene('filters and prices', async (page, captureScreen) => {
+  await openApp(page, { sample: 'extreme' }, '/settings');
+  await pressControl(page, 'Imperial', 'radio');
+  await openTab(page, 'Fruits');
+  await scrollDown(page, 1400);
+  await captureScreen('fruits-scrolled');
+  await pressControl(page, 'In season now', 'checkbox');
+  await pressControl(page, 'Berry', 'checkbox');
+  await captureScreen('fruits-filtered');
+  await pressControl(page, /^Strawberries ·/);
+  await pressControl(page, /^My shop’s size and price/);
+  await captureScreen('fruits-shop-unit-priced');
+});

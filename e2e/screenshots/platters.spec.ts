@@ -42,6 +42,10 @@ defineScene('my platters', async (page, captureScreen) => {
   await captureScreen('shopping-picker');
   await pressControl(page, 'New list');
   await captureScreen('shopping-name');
+  await openApp(page);
+  await pressControl(page, 'More for Sunday brunch');
+  await pressControl(page, 'Duplicate');
+  await captureScreen('platters-duplicated');
 });
 
 defineScene('extreme values', async (page, captureScreen) => {

@@ -20,6 +20,9 @@ defineScene('settings', async (page, captureScreen) => {
   await pressControl(page, 'Close');
   await pressControl(page, /^About/);
   await captureScreen('settings-about');
+  await openApp(page, { seasonSource: 'timeout' }, '/settings');
+  await pressControl(page, /^Refresh season data/);
+  await captureScreen('settings-refreshing');
 });
 
 defineScene('your data', async (page, captureScreen) => {
@@ -34,7 +37,12 @@ defineScene('your data', async (page, captureScreen) => {
   await pressControl(page, 'Close');
   await pressControl(page, /^Erase all data/);
   await captureScreen('data-erase');
-  await pressControl(page, 'Cancel');
+  await pressControl(page, 'Erase everything');
+  await captureScreen('data-erased');
+  await openApp(page, {}, '/your-data');
+  await pickBackupFile(page, backupText);
+  await pressControl(page, 'Restore');
+  await captureScreen('data-restored');
   await pickBackupFile(page, buildBackupText(10_000));
   await pressControl(page, 'Restore');
   await captureScreen('data-restoring');

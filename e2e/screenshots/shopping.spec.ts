@@ -1,5 +1,5 @@
 import { defineScene, scrollDown } from './defineScene';
-import { openApp, openTab, pressControl } from '../support/actions';
+import { openApp, openTab, pressControl, submitSheetField } from '../support/actions';
 
 defineScene('shopping', async (page, captureScreen) => {
   await openApp(page, { sample: 'everyday' });
@@ -33,6 +33,7 @@ defineScene('shopping', async (page, captureScreen) => {
   await pressControl(page, 'Remove Winter open house');
   await captureScreen('list-remove-source');
   await pressControl(page, 'Remove');
+  await captureScreen('list-sources-empty');
   await pressControl(page, 'Close');
   await captureScreen('list-empty');
   await pressControl(page, /^More for/);
@@ -49,8 +50,25 @@ defineScene('extreme list', async (page, captureScreen) => {
   await openTab(page, 'Shopping');
   await pressControl(page, /^Annual/);
   await captureScreen('list-extreme');
+  await pressControl(page, /^More for/);
+  await pressControl(page, 'Platters on this list');
+  await captureScreen('list-sources-removed');
+  await pressControl(page, 'Add platters');
+  await captureScreen('shopping-choose-more');
+  await pressControl(page, 'Back');
   await scrollDown(page);
   await captureScreen('list-extreme-end');
   await pressControl(page, 'Bamboo skewers');
   await captureScreen('list-text-item');
+});
+
+defineScene('item states', async (page, captureScreen) => {
+  await openApp(page, { sample: 'everyday' }, '/shopping/order');
+  await pressControl(page, 'Figs', 'checkbox');
+  await pressControl(page, 'Recalculate');
+  await pressControl(page, 'Honeydew quantity: decrease');
+  await pressControl(page, /^Dragon fruit quantity: \d/);
+  await captureScreen('list-quantity');
+  await submitSheetField(page, '0');
+  await captureScreen('list-item-states');
 });

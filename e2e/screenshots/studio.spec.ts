@@ -1,5 +1,7 @@
+import { bundledCatalog } from '@/catalog/bundledCatalog';
+
 import { defineScene, scrollDown } from './defineScene';
-import { openApp, openTab, pressControl, submitSheetField } from '../support/actions';
+import { getControl, openApp, openTab, pressControl, submitSheetField } from '../support/actions';
 
 defineScene('studio editing', async (page, captureScreen) => {
   await openApp(page, { sample: 'everyday', today: '2027-06-12' });
@@ -27,6 +29,11 @@ defineScene('studio editing', async (page, captureScreen) => {
   await pressControl(page, 'Keep editing');
   await submitSheetField(page, '50');
   await captureScreen('studio-over-100');
+  await pressControl(page, 'Done');
+  await captureScreen('studio-over-100-bar');
+  await pressControl(page, 'Balance');
+  await openTab(page, 'Fruits');
+  await captureScreen('studio-guard-valid');
 });
 
 defineScene('blank platter', async (page, captureScreen) => {
@@ -62,7 +69,10 @@ defineScene('event planning', async (page, captureScreen) => {
   await pressControl(page, 'Close');
   await pressControl(page, /^Trim leftovers/);
   await captureScreen('planning-trim');
+  await pressControl(page, /^Keep /, 'checkbox');
+  await captureScreen('planning-trim-kept');
   await pressControl(page, 'Keep mine');
+  await captureScreen('planning-trim-offer');
   await pressControl(page, /^Prep plan/);
   await captureScreen('planning-prep');
 });
@@ -82,4 +92,40 @@ defineScene('extreme platter', async (page, captureScreen) => {
   await captureScreen('planning-prep-extreme');
   await scrollDown(page);
   await captureScreen('planning-prep-notes');
+});
+
+defineScene('repeated fruit', async (page, captureScreen) => {
+  await openApp(page, { sample: 'everyday', today: '2027-12-12' });
+  await pressControl(page, /^Winter open house/);
+  await pressControl(page, 'Add zone');
+  await captureScreen('studio-added-zone');
+  await getControl(page, 'Choose').scrollIntoViewIfNeeded();
+  await pressControl(page, 'Choose');
+  await page.getByRole('searchbox').fill('pears');
+  await pressControl(page, 'Use Pears');
+  await captureScreen('studio-counted-above');
+  await pressControl(page, /^Prep plan/);
+  await scrollDown(page);
+  await captureScreen('planning-prep-browning');
+});
+
+defineScene('swaps', async (page, captureScreen) => {
+  await openApp(page, { sample: 'everyday' });
+  await pressControl(page, /^Winter open house/);
+  await pressControl(page, 'Swap all');
+  await captureScreen('studio-swapped');
+  await pressControl(page, 'Undo');
+
+  const json = bundledCatalog.fruits.map(({ id }) => ({
+    fruitId: id,
+    seasonMonths: [1],
+    fetchedAt: '2027-05-01T00:00:00Z',
+  }));
+  await page.route('**/season-overrides', (route) => route.fulfill({ json }));
+  await openTab(page, 'Settings');
+  await pressControl(page, /^Refresh season data/);
+  await captureScreen('settings-refreshed');
+  await openTab(page, 'Studio');
+  await pressControl(page, 'Swap Pomegranate');
+  await captureScreen('studio-no-swap');
 });

@@ -5,8 +5,17 @@ import { DOUBLE_TAP_INTERVAL_MS } from '@/stores/doubleTaps';
 /** Tests start the app's clock on this date, so that seasons do not depend on the day of the run. */
 const TODAY = '2027-05-14';
 
+const defaultOptionsByPage = new WeakMap();
+
+/** Adds `devOptions` to each later `openApp` call on `page`. */
+export function setDefaultDevOptions(page, devOptions) {
+  defaultOptionsByPage.set(page, devOptions);
+}
+
 export async function openApp(page, devOptions = {}, pathname = '/') {
-  await page.goto(`${pathname}?${new URLSearchParams({ today: TODAY, ...devOptions })}`);
+  await page.goto(
+    `${pathname}?${new URLSearchParams({ today: TODAY, ...defaultOptionsByPage.get(page), ...devOptions })}`,
+  );
 }
 
 /** A string matches the whole accessible name. */
