@@ -5,7 +5,7 @@ import { getFruit } from '@/domain/fruit';
 import type { PlatterDesign } from '@/domain/platter';
 import { calculatePurchaseQuantities } from '@/domain/portions';
 import { sumSharesByFruitId } from '@/domain/zones';
-import { describeEvent, joinDetails } from '@/i18n/phrases';
+import { capitalizeText, describeEvent, joinDetails } from '@/i18n/phrases';
 
 import type { DocumentContext } from './documentContext';
 import { renderPage, type Html } from './page';
@@ -27,7 +27,8 @@ function renderQuantities(design: PlatterDesign, { fruitsById, formatters }: Doc
     <tr>
       <th>${t('print.clockwise')}</th>
       <th class="amount">${t('studio.share')}</th>
-      <th class="amount" colspan="2">${t('studio.whatToBuy')}</th>
+      <th class="amount">${capitalizeText(t('studio.purchaseWeight'))}</th>
+      <th class="amount">${t('studio.whatToBuy')}</th>
     </tr>
     ${rows}
   </table>`;

@@ -45,7 +45,7 @@ function buildListLines(list: ShoppingList, context: DocumentContext): ListLine[
 }
 
 /** "Total $24.90 · 2 fruits not priced", or null while nothing has a price. */
-export function describeListCost(list: ShoppingList, { fruitsById, formatters }: DocumentContext): string | null {
+function describeListCost(list: ShoppingList, { fruitsById, formatters }: DocumentContext): string | null {
   const cost = calculateItemsCost(list.items, fruitsById);
   if (cost.totals.length === 0) return null;
   return joinDetails(

@@ -56,10 +56,14 @@ export function copyDesign(design: PlatterDesign, name: string, generateId: () =
 /** Why a set of zones cannot be saved. */
 export type ZoneProblem = { kind: 'underAllocated' | 'overAllocated'; differencePct: number } | { kind: 'emptyZone' };
 
-export function findZoneProblem(zones: ZoneShare[]): ZoneProblem | null {
+export function findTotalProblem(zones: ZoneShare[]): ZoneProblem | null {
   const unallocatedPct = calculateUnallocatedPct(getShares(zones));
   if (unallocatedPct > 0) return { kind: 'underAllocated', differencePct: unallocatedPct };
   if (unallocatedPct < 0) return { kind: 'overAllocated', differencePct: -unallocatedPct };
-  if (zones.some((zone) => zone.fruitId === null)) return { kind: 'emptyZone' };
   return null;
+}
+
+export function findZoneProblem(zones: ZoneShare[]): ZoneProblem | null {
+  const hasEmptyZone = zones.some((zone) => zone.fruitId === null);
+  return findTotalProblem(zones) ?? (hasEmptyZone ? { kind: 'emptyZone' } : null);
 }

@@ -49,12 +49,15 @@ export function parseWeightG(text: string, weightUnit: WeightUnit): number {
 }
 
 /** The shortest field text that parseWeightG reads back as `weightG`. */
-export function formatWeightInput(weightG: number, units: Units): { text: string; weightUnit: WeightUnit } {
-  if (units === 'metric') return { text: String(weightG), weightUnit: 'g' };
-
-  const weightUnit = weightG < GRAMS_PER_UNIT.lb ? 'oz' : 'lb';
+export function formatWeightAmount(weightG: number, weightUnit: WeightUnit): string {
   const amount = weightG / GRAMS_PER_UNIT[weightUnit];
   let fractionDigitCount = 0;
   while (parseWeightG(amount.toFixed(fractionDigitCount), weightUnit) !== weightG) fractionDigitCount += 1;
-  return { text: amount.toFixed(fractionDigitCount), weightUnit };
+  return amount.toFixed(fractionDigitCount);
+}
+
+export function formatWeightInput(weightG: number, units: Units): { text: string; weightUnit: WeightUnit } {
+  const imperialUnit = weightG < GRAMS_PER_UNIT.lb ? 'oz' : 'lb';
+  const weightUnit = units === 'metric' ? 'g' : imperialUnit;
+  return { text: formatWeightAmount(weightG, weightUnit), weightUnit };
 }

@@ -36,6 +36,10 @@ export function navigateToListPicker(platterIds: string[]): void {
   router.navigate({ pathname: '/add-to-list', params: { platterIds: platterIds.join(',') } });
 }
 
+export function navigateToPlatterChooser(listId: string): void {
+  router.navigate({ pathname: '/choose-platters', params: { listId } });
+}
+
 /** Opens a stored platter in the Studio, after asking about unsaved changes to another one. */
 export function useOpenPlatter(): (platter: Platter) => void {
   const { draftStore } = useRuntime();

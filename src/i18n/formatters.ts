@@ -13,8 +13,8 @@ export type Formatters = {
   formatWeight: WeightFormatter;
   /** "2 bunches", "8 mangoes". */
   formatUnitCount: (count: number, fruit: Pick<Fruit, 'unitLabel' | 'countNoun'>) => string;
-  /** "500 g bunches", "about 210 g each". */
-  formatUnitSize: (unit: PurchaseUnit, units: Units) => string;
+  /** "500 g bunches", "about 210 g each", or in short "~210 g each". */
+  formatUnitSize: (unit: PurchaseUnit, units: Units, context?: 'short') => string;
   /** Joins the amounts of different currencies with a plus sign. */
   formatPrices: (prices: Price[]) => string;
   /** "Today", "Yesterday", "Dec 19", or with the year when it is not the current one. */
@@ -53,8 +53,8 @@ export function createFormatters(languageTag: string): Formatters {
     formatNumber: (value) => numberFormat.format(value),
     formatWeight,
     formatUnitCount: (count, fruit) => `${numberFormat.format(count)} ${formatUnitNoun(count, fruit)}`,
-    formatUnitSize: ({ unitLabel, unitWeightG }, units) =>
-      t(`unitLabels.${unitLabel}.size`, { weight: formatWeight(unitWeightG, units) }),
+    formatUnitSize: ({ unitLabel, unitWeightG }, units, context) =>
+      t(`unitLabels.${unitLabel}.size`, { weight: formatWeight(unitWeightG, units), context }),
     formatPrices: (prices) => prices.map(formatPrice).join(' + '),
     formatDay,
     formatDateTime: (timestamp) =>

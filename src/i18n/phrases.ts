@@ -62,9 +62,9 @@ export function describeAvailability(fruit: Fruit): string {
   return t(fruit.isSoldAllYear ? 'fruits.availability.soldAllYear' : 'fruits.availability.seasonal', { months });
 }
 
-export function describeZoneProblem(problem: ZoneProblem): string {
-  if (problem.kind === 'emptyZone') return t('studio.problems.emptyZone');
-  return t(`studio.problems.${problem.kind}`, { differencePct: problem.differencePct });
+export function describeZoneProblem(problem: ZoneProblem, context?: 'short'): string {
+  if (problem.kind === 'emptyZone') return t('studio.problems.emptyZone', { context });
+  return t(`studio.problems.${problem.kind}`, { differencePct: problem.differencePct, context });
 }
 
 export function formatZoneName(fruit: Fruit | null): string {

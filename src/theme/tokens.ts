@@ -1,4 +1,4 @@
-/** Colors that are the same in both appearances: the hero card and the plate on it. */
+/** Colors that are the same in both appearances: the hero card, the plate on it and the error snackbar. */
 const FIXED_COLORS = {
   heroStart: '#35663B',
   heroEnd: '#152A18',
@@ -10,6 +10,7 @@ const FIXED_COLORS = {
   onPlateSecondary: '#55654F',
   handle: '#28502E',
   badge: '#F5B041',
+  errorSnackbar: '#7D221C',
 };
 
 export const LIGHT_COLORS = {
@@ -26,8 +27,9 @@ export const LIGHT_COLORS = {
   warning: '#7A4F0B',
   warningFill: '#FBEBC8',
   danger: '#B03A32',
+  dangerFill: '#F9E0DB',
   star: '#C47F08',
-  snackbar: FIXED_COLORS.heroEnd,
+  snackbar: '#26282A',
   scrim: '#0A141073',
 };
 
@@ -48,8 +50,9 @@ export const DARK_COLORS: Colors = {
   warning: '#F0C777',
   warningFill: '#3B2E12',
   danger: '#F0958D',
+  dangerFill: '#3F2320',
   star: '#F0C777',
-  snackbar: FIXED_COLORS.heroStart,
+  snackbar: '#3C4043',
   scrim: '#000000A6',
 };
 

@@ -104,11 +104,17 @@ describe('the detail', () => {
 
     await pressButton('Strawberries');
 
-    expect(screen.getByText('Back in February')).toBeOnTheScreen();
+    expect(screen.getByText('Best from February')).toBeOnTheScreen();
     expect(screen.getByText('North America: Sold all year, best from February to September.')).toBeOnTheScreen();
     expect(getTextGroup('per punnet')).toEqual(['454 g', 'per punnet']);
     expect(getTextGroup('edible')).toEqual(['94%', 'edible']);
     expect(screen.getByText(/^Rinse with the leaves on/)).toBeOnTheScreen();
+  });
+
+  test('says when a fruit that is not sold all year is back', async () => {
+    await launchApp({ url: '/fruit/fig' });
+
+    expect(screen.getByText('Back in June')).toBeOnTheScreen();
   });
 
   test('a flavor chip filters the catalog to that flavor', async () => {

@@ -23,7 +23,7 @@ describe('the prep plan', () => {
   test('gives the weights for each of several trays', async () => {
     await launchPrepPlan(buildPlatter({ guestCount: 60 }));
 
-    expect(getTextGroup('2 trays of 51 cm')).toContain('3,750 g of cut fruit on each');
+    expect(getTextGroup('2 × 51 cm trays')).toContain('3,750 g of cut fruit on each');
     expect(getTextGroup('Red grapes', 4)).toEqual([
       'Red grapes',
       'Rinse, snip into sprigs, chill',

@@ -32,7 +32,25 @@ describe('my shop’s size and price', () => {
     await pressButton('Save');
     await pressButton('Close');
 
-    expect(screen.getByText('Total $4.98 · 1 fruit not priced')).toBeOnTheScreen();
+    expect(screen.getByText('Total $4.98')).toBeOnTheScreen();
+    expect(screen.getByText('1 fruit not priced')).toBeOnTheScreen();
+  });
+
+  test('changing the weight unit converts the current weight', async () => {
+    await launchShopUnitSheet();
+
+    await pressRadio('kg');
+
+    expect(screen.getByLabelText('Weight per bunch')).toHaveDisplayValue('0.5');
+  });
+
+  test('changing the weight unit keeps a typed number', async () => {
+    await launchShopUnitSheet();
+    await enterText('Weight per bunch', '8');
+
+    await pressRadio('kg');
+
+    expect(screen.getByLabelText('Weight per bunch')).toHaveDisplayValue('8');
   });
 
   test('an invalid price gets a message with an example', async () => {
@@ -66,7 +84,7 @@ describe('my shop’s size and price', () => {
     await pressButton('Save');
     await pressButton('Close');
 
-    expect(screen.getByText('Total $4.00 · 1 fruit not priced')).toBeOnTheScreen();
+    expect(screen.getByText('Total $4.00')).toBeOnTheScreen();
     expect(screen.queryByText('A pack size has changed')).not.toBeOnTheScreen();
   });
 
@@ -77,6 +95,6 @@ describe('my shop’s size and price', () => {
 
     await pressButton('Reset');
 
-    expect(screen.getByText('500 g bunches · no price yet')).toBeOnTheScreen();
+    expect(screen.getByText('500 g bunches · no price')).toBeOnTheScreen();
   });
 });

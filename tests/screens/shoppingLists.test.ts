@@ -164,6 +164,15 @@ describe('the platters of a list', () => {
     expect(getButton('Red grapes quantity: 1')).toBeOnTheScreen();
   });
 
+  test('an emptied list offers to add platters', async () => {
+    await launchList();
+    await removeListPlatter('Garden party');
+
+    await pressButton('Add platters');
+
+    expect(screen.getByRole('heading', { name: 'Choose platters' })).toBeOnTheScreen();
+  });
+
   test('an item shows its total weight and each platter’s part', async () => {
     await launchList(PLATTERS);
 

@@ -19,6 +19,8 @@ type Props = {
   fruit: Fruit;
   month: number;
   width: number;
+  /** The flavor by which the catalog is filtered. */
+  flavorTag?: string;
   onOpen: (fruitId: string) => void;
   /** Adds a button that picks the fruit without opening its detail. */
   onPick?: (fruitId: string) => void;
@@ -28,12 +30,12 @@ function findShortestLabel(labels: string[]): string {
   return labels.reduce((shortest, label) => (label.length < shortest.length ? label : shortest));
 }
 
-export const FruitCard = memo(function FruitCard({ fruit, month, width, onOpen, onPick }: Props): ReactNode {
+export const FruitCard = memo(function FruitCard({ fruit, month, width, flavorTag, onOpen, onPick }: Props): ReactNode {
   const fruitsById = useFruitsById();
   const isFruitInSeason = isInSeason(fruit, month);
   const seasonText = t(isFruitInSeason ? 'fruits.inSeason' : 'fruits.outOfSeason');
   // One flavor and one fruit, chosen to fit on a line. The detail lists them all.
-  const flavorLabel = capitalizeText(findShortestLabel(fruit.pairingTags));
+  const flavorLabel = capitalizeText(flavorTag ?? findShortestLabel(fruit.pairingTags));
   const pairedFruitLabel = findShortestLabel(fruit.pairsWith.map((fruitId) => getFruit(fruitsById, fruitId).name));
   const pairingText = t('fruits.pairsWithName', { name: formatList([flavorLabel, pairedFruitLabel]) });
 
@@ -66,7 +68,8 @@ export const FruitCard = memo(function FruitCard({ fruit, month, width, onOpen, 
         <View style={styles.pickButton}>
           <IconButton
             icon="add"
-            color="action"
+            isSmall
+            variant="filled"
             label={t('fruits.useName', { name: fruit.name })}
             onPress={() => onPick(fruit.id)}
           />
@@ -84,5 +87,5 @@ const styles = StyleSheet.create({
   // The outline keeps a dark fruit's color visible on a dark card.
   swatch: { width: 10, height: 10, borderRadius: RADIUS.pill, borderWidth: 1, borderColor: '#FFFFFF59' },
   pairings: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
-  pickButton: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
+  pickButton: { position: 'absolute', top: SPACING.sm - 1, right: SPACING.sm - 1 },
 });

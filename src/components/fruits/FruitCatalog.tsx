@@ -31,6 +31,7 @@ export function FruitCatalog({ fruits, session: { mode, zoneId, month, pickFruit
   const updateFilter = useUpdateCatalogFilter(mode);
 
   const matchingFruits = filterFruits(fruits, { ...filter, inSeasonMonth: filter.isInSeasonOnly ? month : null });
+  const flavorTag = filter.pairing?.kind === 'flavor' ? filter.pairing.tag : undefined;
   const countText = t('fruits.count', { count: matchingFruits.length });
   useAnnouncement(countText);
 
@@ -70,7 +71,14 @@ export function FruitCatalog({ fruits, session: { mode, zoneId, month, pickFruit
           numColumns={columnCount}
           columnWrapperStyle={columnCount > 1 && layout.stack}
           renderItem={({ item }) => (
-            <FruitCard fruit={item} month={month} width={cellWidth} onOpen={openFruit} onPick={pickFruit} />
+            <FruitCard
+              fruit={item}
+              month={month}
+              width={cellWidth}
+              flavorTag={flavorTag}
+              onOpen={openFruit}
+              onPick={pickFruit}
+            />
           )}
         />
       )}

@@ -19,14 +19,12 @@ import { FruitImage, FruitTile } from './FruitImage';
 import { SeasonStrip } from './SeasonStrip';
 import { SeasonTag } from './SeasonTag';
 import { ShopUnitRow } from './ShopUnitRow';
-import { AppText, MAX_TITLE_SCALE } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { RowCard } from '../ui/Card';
 import { Chip } from '../ui/Chip';
-import { IconButton } from '../ui/IconButton';
-import { layout } from '../ui/layout';
 import { Notice } from '../ui/Notice';
 import { Screen, ScreenFooter, ScreenScrollView } from '../ui/Screen';
+import { ScreenHeader } from '../ui/ScreenHeader';
 import { Section } from '../ui/Section';
 import { Stats } from '../ui/Stats';
 
@@ -79,18 +77,13 @@ export function FruitDetail({ fruit, session }: Props): ReactNode {
         </ScreenFooter>
       }
     >
+      <ScreenHeader title={fruit.name} onBack={navigateBack} />
       <ScreenScrollView>
-        <FruitTile fruitId={fruit.id} size={isShort ? 160 : 210} style={styles.tile}>
-          <View style={styles.backButton}>
-            <IconButton icon="chevron-back" label={t('common.back')} onPress={navigateBack} />
+        <FruitTile fruitId={fruit.id} size={isShort ? 150 : 200} style={styles.tile}>
+          <View style={styles.seasonTag}>
+            <SeasonTag fruit={fruit} month={month} />
           </View>
         </FruitTile>
-        <View style={layout.spreadRow}>
-          <AppText role="heading" variant="display" maxFontSizeMultiplier={MAX_TITLE_SCALE}>
-            {fruit.name}
-          </AppText>
-          <SeasonTag fruit={fruit} month={month} />
-        </View>
         <SeasonStrip fruit={fruit} highlightedMonth={month} />
         <Stats
           stats={[
@@ -114,5 +107,11 @@ export function FruitDetail({ fruit, session }: Props): ReactNode {
 const styles = StyleSheet.create({
   tile: { width: '100%', borderRadius: RADIUS.card },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
-  backButton: { position: 'absolute', top: SPACING.sm, left: SPACING.sm },
+  seasonTag: {
+    position: 'absolute',
+    left: SPACING.md,
+    right: SPACING.md,
+    bottom: SPACING.md,
+    alignItems: 'flex-start',
+  },
 });

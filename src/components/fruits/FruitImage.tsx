@@ -1,17 +1,18 @@
+import { hsl } from 'd3-color';
 import type { ReactNode } from 'react';
 import { Image, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { getFruitArt } from '@/catalog/fruitArt';
 import { getFruit } from '@/domain/fruit';
 import { useFruitsById } from '@/hooks/fruits';
-import { useColors } from '@/theme/theme';
+import { useColors, useThemeName } from '@/theme/theme';
 import { RADIUS } from '@/theme/tokens';
 
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 
-/** The alpha of a tile's tint, as two hexadecimal digits. */
-const TINT_ALPHA = '29';
+/** A tile takes only the hue of its fruit, so that dark and pale fruit get equally visible tiles. */
+const TINTS_BY_THEME = { light: { saturation: 0.56, lightness: 0.885 }, dark: { saturation: 0.24, lightness: 0.22 } };
 const IMAGE_TO_TILE_RATIO = 0.86;
 
 type ImageProps = { fruitId: string; size: number; onLoad?: () => void };
@@ -39,7 +40,9 @@ type TileProps = {
 export function FruitTile({ fruitId, size, style, children }: TileProps): ReactNode {
   const colors = useColors();
   const fruitsById = useFruitsById();
-  const backgroundColor = fruitId === null ? colors.tagFill : getFruit(fruitsById, fruitId).colorHex + TINT_ALPHA;
+  const { saturation, lightness } = TINTS_BY_THEME[useThemeName()];
+  const hue = fruitId === null ? null : hsl(getFruit(fruitsById, fruitId).colorHex).h;
+  const backgroundColor = hue === null ? colors.tagFill : hsl(hue, saturation, lightness).formatHex();
 
   return (
     <View

@@ -11,5 +11,12 @@ type Props = { fruit: Fruit; month: number };
 
 export function SeasonTag({ fruit, month }: Props): ReactNode {
   if (isInSeason(fruit, month)) return <Tag icon="leaf" label={t('fruits.inSeason')} />;
-  return <Tag tone="warning" label={t('fruits.backIn', { month: formatMonth(findNextSeasonMonth(fruit, month)) })} />;
+
+  const nextMonthName = formatMonth(findNextSeasonMonth(fruit, month));
+  return (
+    <Tag
+      tone="warning"
+      label={t(fruit.isSoldAllYear ? 'fruits.bestFrom' : 'fruits.backIn', { month: nextMonthName })}
+    />
+  );
 }

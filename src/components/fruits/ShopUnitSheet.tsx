@@ -8,7 +8,7 @@ import { UNIT_LABELS, type Fruit } from '@/domain/fruit';
 import type { Units } from '@/domain/platter';
 import { MAX_UNIT_WEIGHT_G } from '@/domain/schemas/fields';
 import { createShopUnitFormSchema } from '@/domain/schemas/shopUnitForm';
-import { formatWeightInput, WEIGHT_UNITS_BY_SYSTEM } from '@/domain/weights';
+import { formatWeightAmount, formatWeightInput, WEIGHT_UNITS_BY_SYSTEM, type WeightUnit } from '@/domain/weights';
 import { useFormatters } from '@/hooks/runtime';
 import { useSettings } from '@/hooks/settings';
 import { useResetShopUnit, useSaveShopUnit, useShopUnits } from '@/hooks/shopUnits';
@@ -26,14 +26,14 @@ type Props = { fruit: Fruit; units: Units; onClose: () => void };
 export function ShopUnitSheet({ fruit, units, onClose }: Props): ReactNode {
   const { locale } = useServices();
   const { region } = useSettings();
-  const { formatWeight } = useFormatters();
+  const { formatNumber, formatWeight } = useFormatters();
   const saveShopUnit = useSaveShopUnit();
   const resetShopUnit = useResetShopUnit();
   const canReset = useShopUnits().some(({ fruitId }) => fruitId === fruit.id);
 
   const currencyCode = fruit.price?.currencyCode ?? locale.currencyCode ?? REGION_CURRENCY_CODES[region];
   const { text: weightText, weightUnit } = formatWeightInput(fruit.unitWeightG, units);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, getValues, setValue } = useForm({
     defaultValues: {
       unitLabel: fruit.unitLabel,
       weightText,
@@ -47,11 +47,19 @@ export function ShopUnitSheet({ fruit, units, onClose }: Props): ReactNode {
   const submitForm = handleSubmit((shopUnit) => saveShopUnit({ ...shopUnit, fruitId: fruit.id }, onClose));
   const perUnit = t(`unitLabels.${unitLabelField.value}.per`);
 
+  /** Converts the fruit's current weight. A number that the user typed is meant for the new unit and stays. */
+  function changeWeightUnit(newWeightUnit: WeightUnit): void {
+    if (getValues('weightText') === formatWeightAmount(fruit.unitWeightG, weightUnitField.value)) {
+      setValue('weightText', formatWeightAmount(fruit.unitWeightG, newWeightUnit));
+    }
+    weightUnitField.onChange(newWeightUnit);
+  }
+
   return (
     <FormSheet
       control={control}
-      title={t('shopUnit.title')}
-      subtitle={fruit.name}
+      title={fruit.name}
+      subtitle={t('shopUnit.title')}
       onClose={onClose}
       footer={
         <ButtonRow>
@@ -70,6 +78,7 @@ export function ShopUnitSheet({ fruit, units, onClose }: Props): ReactNode {
       <ChipGroup
         label={t('shopUnit.soldAs')}
         options={UNIT_LABELS}
+        isFullWidth
         value={unitLabelField.value}
         getLabel={(option) => t(`unitLabels.${option}.name`)}
         onChange={unitLabelField.onChange}
@@ -78,9 +87,11 @@ export function ShopUnitSheet({ fruit, units, onClose }: Props): ReactNode {
         control={control}
         name="weightText"
         label={t('shopUnit.weight', { perUnit })}
-        invalidText={t(weightUnitField.value === 'g' ? 'shopUnit.invalidGrams' : 'shopUnit.invalidWeight', {
-          max: formatWeight(MAX_UNIT_WEIGHT_G, units),
-        })}
+        invalidText={
+          weightUnitField.value === 'g'
+            ? t('shopUnit.invalidGrams', { max: formatNumber(MAX_UNIT_WEIGHT_G) })
+            : t('shopUnit.invalidWeight', { max: formatWeight(MAX_UNIT_WEIGHT_G, units) })
+        }
         inputMode="decimal"
         selectTextOnFocus
         trailing={
@@ -89,7 +100,7 @@ export function ShopUnitSheet({ fruit, units, onClose }: Props): ReactNode {
             options={WEIGHT_UNITS_BY_SYSTEM[units]}
             value={weightUnitField.value}
             getLabel={(option) => option}
-            onChange={weightUnitField.onChange}
+            onChange={changeWeightUnit}
           />
         }
       />

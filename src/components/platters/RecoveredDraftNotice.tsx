@@ -13,14 +13,15 @@ import { Notice } from '../ui/Notice';
 /** Outside the Studio a draft has unsaved changes only when it was recovered after the app was closed. */
 export function RecoveredDraftNotice(): ReactNode {
   const isFocused = useIsFocused();
-  const isVisible = useDraft((state) => isFocused && hasUnsavedChanges(state));
-  if (!isVisible) return null;
+  const name = useDraft((state) => isFocused && hasUnsavedChanges(state) && state.draft?.name);
+  if (!name) return null;
 
   return (
     <View style={styles.container}>
       <Notice
         icon="create-outline"
-        text={t('platters.recoveredDraft')}
+        text={t('platters.recoveredDraft', { name })}
+        numberOfLines={2}
         action={{ label: t('platters.continueDraft'), onPress: () => navigateToTab('/studio') }}
       />
     </View>

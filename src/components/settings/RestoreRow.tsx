@@ -1,32 +1,17 @@
 import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
 
-import { MAX_BACKUP_SIZE_MB, type Backup } from '@/domain/backup';
-import type { BackupParseResult, BackupProblem } from '@/domain/parseBackup';
+import type { Backup } from '@/domain/backup';
+import type { BackupParseResult } from '@/domain/parseBackup';
 import { useFormatters } from '@/hooks/runtime';
 import { useReadBackup, useRestoreBackup } from '@/hooks/userData';
-import { formatList } from '@/i18n/phrases';
+import { describeBackupContents, describeBackupProblem } from '@/i18n/backupPhrases';
 import { showSnackbar } from '@/stores/snackbar';
 
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { ListRow } from '../ui/ListRow';
 import { ProgressBar } from '../ui/ProgressBar';
-
-function describeProblem(problem: BackupProblem): string {
-  if (problem.kind !== 'invalidRecord') return t(`data.problems.${problem.kind}`, { maxSizeMb: MAX_BACKUP_SIZE_MB });
-
-  const { section, recordNumber, fieldName } = problem;
-  const sectionName = t(`data.sections.${section}`);
-  const location = recordNumber === null ? sectionName : t('data.recordInSection', { recordNumber, sectionName });
-  return fieldName === null
-    ? t('data.problems.invalidRecord', { location })
-    : t('data.problems.invalidField', { location, fieldName });
-}
-
-function describeCounts({ platterCount, listCount }: { platterCount: number; listCount: number }): string[] {
-  return [t('platters.count', { count: platterCount }), t('shopping.listCount', { count: listCount })];
-}
 
 function RestoreDialog({ backup, onClose }: { backup: Backup; onClose: () => void }): ReactNode {
   const { formatDateTime } = useFormatters();
@@ -39,7 +24,7 @@ function RestoreDialog({ backup, onClose }: { backup: Backup; onClose: () => voi
       const hasRestoredRecords = counts.platterCount + counts.listCount > 0;
       showSnackbar({
         text: hasRestoredRecords
-          ? t('data.restored', { contents: formatList(describeCounts(counts)) })
+          ? t('data.restored', { contents: describeBackupContents(counts) })
           : t('data.nothingNewer'),
       });
     });
@@ -53,10 +38,11 @@ function RestoreDialog({ backup, onClose }: { backup: Backup; onClose: () => voi
     );
   }
 
-  const contents = formatList([
-    ...describeCounts({ platterCount: backup.platters.length, listCount: backup.shoppingLists.length }),
-    t('shopUnit.count', { count: backup.shopUnits.length }),
-  ]);
+  const contents = describeBackupContents({
+    platterCount: backup.platters.length,
+    listCount: backup.shoppingLists.length,
+    shopUnitCount: backup.shopUnits.length,
+  });
   return (
     <Dialog
       title={t('data.confirmRestore.title')}
@@ -87,7 +73,7 @@ export function RestoreRow(): ReactNode {
       {result && 'problem' in result && (
         <Dialog
           title={t('data.cannotRestore')}
-          message={`${describeProblem(result.problem)} ${t('data.nothingChanged')}`}
+          message={`${describeBackupProblem(result.problem)} ${t('data.nothingChanged')}`}
           onDismiss={closeDialog}
         >
           <Button label={t('data.chooseAnother')} onPress={pickBackup} />

@@ -7,6 +7,7 @@ import { useFormatters, usePreferences, useRuntime } from '@/hooks/runtime';
 import { useIsRefreshingSeasons, useRefreshSeasons, useSeasonOverrides } from '@/hooks/seasonOverrides';
 import { useSettings, useUpdateSettings } from '@/hooks/settings';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { joinDetails } from '@/i18n/phrases';
 import { useColors } from '@/theme/theme';
 
 import { RowCard } from '../ui/Card';
@@ -30,8 +31,7 @@ function useRefreshStatusLines(): string[] {
     overrides.length > 0
       ? t('settings.refresh.earlierUpdates', { time: formatDateTime(lastRefreshedAt ?? overrides[0].fetchedAt) })
       : lastRefreshLine;
-  const reasonLines = outcome ? [t(`settings.refresh.outcomes.${outcome}`)] : [];
-  return [t('settings.refresh.builtIn'), dateLine, ...reasonLines];
+  return [t('settings.refresh.builtIn'), dateLine];
 }
 
 function RefreshRow(): ReactNode {
@@ -40,13 +40,16 @@ function RefreshRow(): ReactNode {
   const isRefreshing = useIsRefreshingSeasons();
   const [sourceLine, ...otherLines] = useRefreshStatusLines();
   const statusLines = [isRefreshing ? t('settings.refresh.running') : sourceLine, ...otherLines];
-  useAnnouncement(statusLines.join('. '));
+  const outcome = usePreferences((preferences) => preferences.seasonRefreshOutcome);
+  const failureText = !isRefreshing && outcome && outcome !== 'succeeded' && t(`settings.refresh.outcomes.${outcome}`);
+  useAnnouncement(joinDetails(...statusLines, failureText));
 
   return (
     <ListRow
       icon="refresh"
       title={t('settings.refresh.action')}
       details={statusLines}
+      warning={failureText}
       aria-busy={isRefreshing}
       trailing={isRefreshing && <ActivityIndicator aria-hidden color={colors.action} />}
       onPress={refreshSeasons}

@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACING.sm,
-    rowGap: 2,
+    rowGap: SPACING.xs,
+    paddingRight: 6,
   },
 });

@@ -46,9 +46,15 @@ export function FruitItemSheet({ list: { id: listId, units }, item, sources, onC
       <Stats
         isSequence
         stats={[
-          { value: formatWeight(edibleWeightMg / MG_PER_G, units), label: t('shopping.edibleWeight') },
+          {
+            value: formatWeight(edibleWeightMg / MG_PER_G, units),
+            label: t('shopping.edibleWeight', { count: item.sources.length }),
+          },
           { value: formatPurchaseWeight(edibleWeightMg), label: t('studio.purchaseWeight') },
-          { value: formatUnitCount(item.computedUnits, countedFruit), label: t('shopping.needed') },
+          {
+            value: formatUnitCount(item.computedUnits, countedFruit),
+            label: t(item.isManual ? 'shopping.needed' : 'studio.toBuy'),
+          },
         ]}
       />
       {item.isManual && (
@@ -71,7 +77,7 @@ export function FruitItemSheet({ list: { id: listId, units }, item, sources, onC
                   <ListRow
                     key={platterId}
                     title={platterName}
-                    details={isRemoved ? t('shopping.sourceRemoved') : undefined}
+                    warning={isRemoved && t('shopping.sourceRemoved')}
                     trailing={<AppText variant="heading">{formatPurchaseWeight(weightMg)}</AppText>}
                   />
                 )

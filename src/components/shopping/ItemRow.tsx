@@ -11,7 +11,7 @@ import { useFormatters } from '@/hooks/runtime';
 import type { ItemUpdate } from '@/hooks/shoppingLists';
 import { useLayoutClass } from '@/hooks/useLayoutClass';
 import { formatItemName } from '@/i18n/phrases';
-import { SPACING } from '@/theme/tokens';
+import { SPACING, TOUCH_TARGET } from '@/theme/tokens';
 
 import { FruitItemNotes } from './FruitItemNotes';
 import { FruitImage } from '../fruits/FruitImage';
@@ -40,6 +40,7 @@ export const ItemRow = memo(function ItemRow({ item, units, sources, onToggle, o
   const name = formatItemName(item, useFruitsById());
   const isSkipped = item.quantityUnits === 0;
   const isMuted = item.checked || isSkipped;
+  const notes = item.kind === 'fruit' && <FruitItemNotes item={item} sources={sources} />;
 
   return (
     <View testID="shopping-item" style={styles.row}>
@@ -50,16 +51,18 @@ export const ItemRow = memo(function ItemRow({ item, units, sources, onToggle, o
         onPress={() => onToggle(item)}
         style={styles.checkbox}
       >
-        <CheckMark isChecked={item.checked} />
-        {!isNarrow && (
-          <View style={[layout.centered, styles.image, isMuted && styles.muted]}>
-            {item.kind === 'fruit' ? (
-              <FruitImage fruitId={item.fruitId} size={IMAGE_SIZE} />
-            ) : (
-              <Icon name="basket-outline" size={26} color="brand" />
-            )}
-          </View>
-        )}
+        <View style={styles.firstLine}>
+          <CheckMark isChecked={item.checked} />
+          {!isNarrow && (
+            <View style={[layout.centered, styles.image, isMuted && styles.muted]}>
+              {item.kind === 'fruit' ? (
+                <FruitImage fruitId={item.fruitId} size={IMAGE_SIZE} />
+              ) : (
+                <Icon name="basket-outline" size={26} color="brand" />
+              )}
+            </View>
+          )}
+        </View>
       </Touchable>
       <View style={styles.content}>
         <Touchable
@@ -76,11 +79,13 @@ export const ItemRow = memo(function ItemRow({ item, units, sources, onToggle, o
           </AppText>
           {item.kind === 'fruit' && (
             <AppText variant="caption" color="textSecondary">
-              {formatUnitSize(item, units)}
+              {formatUnitSize(item, units, isNarrow || units === 'imperial' ? 'short' : undefined)}
             </AppText>
           )}
         </Touchable>
+        {isSingleColumn && notes}
         <Stepper
+          isSmall
           label={t('shopping.quantityOf', { name })}
           value={item.quantityUnits}
           min={0}
@@ -92,7 +97,7 @@ export const ItemRow = memo(function ItemRow({ item, units, sources, onToggle, o
             })
           }
         />
-        {item.kind === 'fruit' && <FruitItemNotes item={item} sources={sources} />}
+        {!isSingleColumn && notes}
       </View>
     </View>
   );
@@ -100,7 +105,8 @@ export const ItemRow = memo(function ItemRow({ item, units, sources, onToggle, o
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingRight: 6 },
-  checkbox: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingLeft: 10, paddingRight: 6 },
+  checkbox: { paddingLeft: 10, paddingRight: 6, paddingTop: SPACING.sm },
+  firstLine: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 6 },
   image: { width: IMAGE_SIZE, marginRight: 2 },
   muted: { opacity: 0.5 },
   content: {
@@ -111,7 +117,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     paddingVertical: SPACING.sm,
   },
-  summary: { flexGrow: 1, flexBasis: 104, justifyContent: 'center' },
+  summary: { flexGrow: 1, flexBasis: 96, justifyContent: 'center' },
   fullWidth: { flexBasis: '100%' },
   struckThrough: { textDecorationLine: 'line-through' },
 });

@@ -8,7 +8,7 @@ import { findListChange, getSourceStatuses } from '@/domain/shopping/contributio
 import { getManualItems } from '@/domain/shopping/items';
 import { type ListWithPlatters } from '@/domain/shopping/shoppingList';
 import { useFruitsById } from '@/hooks/fruits';
-import { navigateToLists } from '@/hooks/navigation';
+import { navigateToLists, navigateToPlatterChooser } from '@/hooks/navigation';
 import { useUpdateShoppingList } from '@/hooks/shoppingLists';
 import { useServices } from '@/services/ServicesContext';
 import { showSnackbar } from '@/stores/snackbar';
@@ -19,6 +19,7 @@ import { ListHero } from './ListHero';
 import { ListMenu } from './ListMenu';
 import { ManualQuantitiesDialog } from './ManualQuantitiesDialog';
 import { NewTextItemSheet, TextItemSheet } from './TextItemSheet';
+import { Button } from '../ui/Button';
 import { layout } from '../ui/layout';
 import { Notice } from '../ui/Notice';
 import { ScreenScrollView } from '../ui/Screen';
@@ -58,9 +59,11 @@ export function ListDetail({ list, platters }: ListWithPlatters): ReactNode {
     <>
       <ScreenHeader onBack={navigateToLists}>
         <View style={[layout.fill, layout.alignEnd]}>
-          <HeaderButton variant="secondary" icon="refresh" {...recalculateAction} />
+          {!change && list.items.length > 0 && (
+            <HeaderButton variant="secondary" icon="refresh" {...recalculateAction} />
+          )}
         </View>
-        <ListMenu list={list} sources={sources} />
+        <ListMenu list={list} platters={platters} sources={sources} />
       </ScreenHeader>
       <ScreenScrollView>
         <ListHero list={list} />
@@ -73,6 +76,9 @@ export function ListDetail({ list, platters }: ListWithPlatters): ReactNode {
           />
         )}
         <ItemList list={list} sources={sources} onOpenItem={setOpenItemId} onAddItem={() => setIsAddingItem(true)} />
+        {list.items.length === 0 && (
+          <Button label={t('shopping.addPlatters')} onPress={() => navigateToPlatterChooser(list.id)} />
+        )}
       </ScreenScrollView>
 
       {openItem?.kind === 'fruit' && (

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { describeListCost } from '@/documents/listDocuments';
-import { calculateListProgress, type ListProgress } from '@/domain/shopping/items';
+import { calculateItemsCost, calculateListProgress, type ListProgress } from '@/domain/shopping/items';
 import type { ShoppingList } from '@/domain/shopping/shoppingList';
-import { useDocumentContext } from '@/hooks/fruits';
+import { useFruitsById } from '@/hooks/fruits';
+import { useFormatters } from '@/hooks/runtime';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { joinDetails } from '@/i18n/phrases';
+import { capitalizeText, describeUnpricedFruit, joinDetails } from '@/i18n/phrases';
 import { useColors } from '@/theme/theme';
 
 import { AppText, MAX_TITLE_SCALE } from '../ui/AppText';
@@ -55,12 +55,17 @@ function ProgressDial({ itemCount, checkedCount, isFinished }: ListProgress): Re
   );
 }
 
+function describeProgress({ itemCount, checkedCount, isFinished }: ListProgress): string {
+  if (itemCount === 0) return t('shopping.nothingToBuy');
+  return isFinished ? t('shopping.allChecked') : t('shopping.remaining', { count: itemCount - checkedCount });
+}
+
 export function ListHero({ list }: { list: ShoppingList }): ReactNode {
-  const costText = describeListCost(list, useDocumentContext());
+  const { formatPrices } = useFormatters();
+  const cost = calculateItemsCost(list.items, useFruitsById());
   const progress = calculateListProgress(list.items);
-  const statusText = progress.isFinished
-    ? t('shopping.allChecked')
-    : t('shopping.remaining', { count: progress.itemCount - progress.checkedCount });
+  const platterCount = list.sources.length;
+  const statusText = describeProgress(progress);
   useAnnouncement(statusText);
 
   return (
@@ -76,15 +81,22 @@ export function ListHero({ list }: { list: ShoppingList }): ReactNode {
           {list.name}
         </AppText>
         <AppText variant="small" color="onHeroSecondary">
-          {joinDetails(t('platters.count', { count: list.sources.length }), statusText)}
+          {capitalizeText(joinDetails(platterCount > 0 && t('platters.count', { count: platterCount }), statusText))}
         </AppText>
-        {costText && (
-          <AppText variant="smallStrong" color="heroAccent">
-            {costText}
-          </AppText>
+        {cost.totals.length > 0 && (
+          <>
+            <AppText variant="smallStrong" color="heroAccent">
+              {t('shopping.total', { amount: formatPrices(cost.totals) })}
+            </AppText>
+            {cost.unpricedCount > 0 && (
+              <AppText variant="caption" color="onHeroSecondary">
+                {describeUnpricedFruit(cost)}
+              </AppText>
+            )}
+          </>
         )}
       </View>
-      <ProgressDial {...progress} />
+      {progress.itemCount > 0 && <ProgressDial {...progress} />}
     </HeroCard>
   );
 }

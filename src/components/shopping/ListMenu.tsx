@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import { renderListSheet, renderListText } from '@/documents/listDocuments';
 import type { SourceStatus } from '@/domain/shopping/contributions';
-import type { ShoppingList } from '@/domain/shopping/shoppingList';
+import type { ListWithPlatters } from '@/domain/shopping/shoppingList';
 import { useDocumentContext } from '@/hooks/fruits';
 import { navigateToLists } from '@/hooks/navigation';
 import { useDeleteShoppingList, useUpdateShoppingList } from '@/hooks/shoppingLists';
@@ -16,10 +16,10 @@ import { IconButton } from '../ui/IconButton';
 import { MenuSheet, type MenuItem } from '../ui/MenuSheet';
 import { NameSheet } from '../ui/NameSheet';
 
-type Props = { list: ShoppingList; sources: SourceStatus[] };
+type Props = ListWithPlatters & { sources: SourceStatus[] };
 
 /** The share and menu buttons of an open list, with the sheets behind them. */
-export function ListMenu({ list, sources }: Props): ReactNode {
+export function ListMenu({ list, platters, sources }: Props): ReactNode {
   const { sharing, printHtml } = useServices();
   const context = useDocumentContext();
   const updateList = useUpdateShoppingList(list.id);
@@ -52,6 +52,7 @@ export function ListMenu({ list, sources }: Props): ReactNode {
       <IconButton
         icon="share-outline"
         label={t('shopping.share')}
+        disabled={list.items.length === 0}
         onPress={() => shareText(renderListText(list, context))}
       />
       <IconButton
@@ -60,7 +61,9 @@ export function ListMenu({ list, sources }: Props): ReactNode {
         onPress={() => setIsMenuOpen(true)}
       />
       {isMenuOpen && <MenuSheet title={list.name} items={menuItems} onClose={() => setIsMenuOpen(false)} />}
-      {openOverlay === 'sources' && <SourcesSheet listId={list.id} sources={sources} onClose={closeOverlay} />}
+      {openOverlay === 'sources' && (
+        <SourcesSheet listId={list.id} platters={platters} sources={sources} onClose={closeOverlay} />
+      )}
       {openOverlay === 'rename' && (
         <NameSheet
           title={t('shopping.rename')}

@@ -11,7 +11,6 @@ import { useServices } from '@/services/ServicesContext';
 
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
-import { Notice } from '../ui/Notice';
 
 type Props = ListWithPlatters & {
   onChoose: (options: { keepsManualQuantities: boolean }) => void;
@@ -37,9 +36,9 @@ export function ManualQuantitiesDialog({ list, platters, onChoose, onCancel }: P
     <Dialog
       title={t('shopping.manualQuestion.title')}
       message={t('shopping.manualQuestion.message', { count: comparisons.length })}
+      note={comparisons.join('\n')}
       onDismiss={onCancel}
     >
-      <Notice icon="create-outline" text={comparisons.join('\n')} />
       <Button label={t('shopping.manualQuestion.keep')} onPress={() => onChoose({ keepsManualQuantities: true })} />
       <Button
         variant="danger"

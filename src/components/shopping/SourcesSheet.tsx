@@ -1,11 +1,13 @@
-import { router } from 'expo-router';
 import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
 
+import type { Platter } from '@/domain/platter';
 import { removePlatterFromList } from '@/domain/shopping/consolidation';
 import type { SourceStatus } from '@/domain/shopping/contributions';
+import { navigateToPlatterChooser } from '@/hooks/navigation';
 import { useUpdateShoppingList } from '@/hooks/shoppingLists';
 
+import { PlatterRing } from '../ring/PlatterRing';
 import { Button } from '../ui/Button';
 import { RowCard } from '../ui/Card';
 import { ConfirmDeletionDialog } from '../ui/Dialog';
@@ -14,17 +16,18 @@ import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
 
-type Props = { listId: string; sources: SourceStatus[]; onClose: () => void };
+type Props = { listId: string; platters: Platter[]; sources: SourceStatus[]; onClose: () => void };
 
 /** Adds platters to a list and removes them from it. */
-export function SourcesSheet({ listId, sources, onClose }: Props): ReactNode {
+export function SourcesSheet({ listId, platters, sources, onClose }: Props): ReactNode {
   const updateList = useUpdateShoppingList(listId);
   const [sourceToRemove, setSourceToRemove] = useState<SourceStatus | null>(null);
   const closeDialog = (): void => setSourceToRemove(null);
+  const zonesByPlatterId = new Map(platters.map((platter) => [platter.id, platter.zones]));
 
   function openPlatterChooser(): void {
     onClose();
-    router.navigate({ pathname: '/choose-platters', params: { listId } });
+    navigateToPlatterChooser(listId);
   }
 
   return (
@@ -41,12 +44,13 @@ export function SourcesSheet({ listId, sources, onClose }: Props): ReactNode {
             {sources.map((source) => (
               <ListRow
                 key={source.platterId}
-                icon="pie-chart-outline"
+                leading={<PlatterRing zones={zonesByPlatterId.get(source.platterId) ?? []} size={46} />}
                 title={source.platterName}
-                details={source.isRemoved ? t('shopping.sourceRemoved') : undefined}
+                warning={source.isRemoved && t('shopping.sourceRemoved')}
                 trailing={
                   <IconButton
-                    icon="trash-outline"
+                    isSmall
+                    icon="remove"
                     color="danger"
                     label={t('shopping.removeSource.label', { name: source.platterName })}
                     onPress={() => setSourceToRemove(source)}

@@ -8,6 +8,7 @@ import { MONTHS } from '@/domain/seasons';
 import { useFruitsById } from '@/hooks/fruits';
 import { useDraftActions, useFormatters, useOpenDraft } from '@/hooks/runtime';
 import { useCurrentMonth } from '@/hooks/today';
+import { useLayoutClass } from '@/hooks/useLayoutClass';
 import { formatMonth, formatShortMonth } from '@/i18n/phrases';
 import { SPACING } from '@/theme/tokens';
 
@@ -28,6 +29,8 @@ export function EventSheet({ onClose }: { onClose: () => void }): ReactNode {
 
   const comingMonths = [...MONTHS.slice(currentMonth), ...MONTHS.slice(0, currentMonth - 1)];
   const selectedMonth = draft.eventMonth ?? currentMonth;
+  const { isSingleColumn } = useLayoutClass();
+  const monthWidth = isSingleColumn ? '45%' : '30%';
 
   return (
     <Sheet
@@ -40,7 +43,7 @@ export function EventSheet({ onClose }: { onClose: () => void }): ReactNode {
           role="radio"
           label={t('event.thisMonth')}
           isSelected={selectedMonth === currentMonth}
-          isInGrid
+          flexBasis={monthWidth}
           onPress={() => editDraft(() => ({ eventMonth: null }))}
         />
         {comingMonths.map((month) => (
@@ -50,7 +53,7 @@ export function EventSheet({ onClose }: { onClose: () => void }): ReactNode {
             label={formatShortMonth(month)}
             aria-label={formatMonth(month)}
             isSelected={month === selectedMonth}
-            isInGrid
+            flexBasis={monthWidth}
             onPress={() => editDraft(() => ({ eventMonth: month }))}
           />
         ))}

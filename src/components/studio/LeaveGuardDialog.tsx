@@ -8,7 +8,6 @@ import { describeZoneProblem } from '@/i18n/phrases';
 
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
-import { Notice } from '../ui/Notice';
 
 export function LeaveGuardDialog(): ReactNode {
   const saveDraft = useSaveDraft();
@@ -28,15 +27,9 @@ export function LeaveGuardDialog(): ReactNode {
     <Dialog
       title={t('studio.guard.title')}
       message={t('studio.guard.message', { name: draft.name })}
+      note={problem && t('studio.guard.cannotSave', { reason: describeZoneProblem(problem).toLowerCase() })}
       onDismiss={cancelLeave}
     >
-      {problem && (
-        <Notice
-          tone="warning"
-          icon="alert-circle"
-          text={t('studio.guard.cannotSave', { reason: describeZoneProblem(problem) })}
-        />
-      )}
       <Button label={t('common.save')} disabled={problem !== null} onPress={() => saveDraft(undefined, confirmLeave)} />
       <Button variant="danger" label={t('common.discard')} disabled={isSaving} onPress={discardAndLeave} />
       <Button variant="secondary" label={t('common.cancel')} onPress={cancelLeave} />

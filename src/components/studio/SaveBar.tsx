@@ -31,6 +31,7 @@ export function SaveBar(): ReactNode {
   const totalPct = sumShares(zones);
   const isBalanced = totalPct === TOTAL_SHARE_PCT;
   const problem = findZoneProblem(zones);
+  const isStacked = isSingleColumn && problem !== null;
 
   function confirmSave(platter: Platter): void {
     showSnackbar({
@@ -41,7 +42,7 @@ export function SaveBar(): ReactNode {
 
   return (
     <View style={[layout.wrappingRow, styles.bar]}>
-      <View accessible style={problem && isSingleColumn ? [layout.wrappingRow, styles.fullWidth] : layout.fill}>
+      <View accessible style={isStacked ? [layout.wrappingRow, styles.fullWidth] : layout.fill}>
         <View style={styles.total}>
           {!problem && <Icon name="checkmark-circle" color="action" />}
           <AppText
@@ -55,13 +56,13 @@ export function SaveBar(): ReactNode {
         </View>
         {problem && (
           <AppText variant="caption" color={isBalanced ? 'warning' : 'danger'}>
-            {describeZoneProblem(problem)}
+            {describeZoneProblem(problem, isNarrow ? 'short' : undefined)}
           </AppText>
         )}
       </View>
       {!isBalanced && (
         <Button
-          isInRow={isSingleColumn}
+          isInRow={isStacked}
           variant="secondary"
           label={t('studio.balance')}
           onPress={() => editZones(balanceZones)}
@@ -77,7 +78,7 @@ export function SaveBar(): ReactNode {
         />
       )}
       <Button
-        isInRow={isSingleColumn}
+        isInRow={isStacked}
         label={t('common.save')}
         disabled={problem !== null}
         onPress={() => saveDraft(undefined, confirmSave)}

@@ -5,12 +5,13 @@ import { View } from 'react-native';
 import { MAX_GUEST_COUNT, MIN_GUEST_COUNT } from '@/domain/platter';
 import { calculateServedWeightG } from '@/domain/portions';
 import { useFruitsById } from '@/hooks/fruits';
-import { useDraft, useDraftActions, useFormatters, useOpenDraft } from '@/hooks/runtime';
+import { useDraftActions, useFormatters, useOpenDraft } from '@/hooks/runtime';
 import { useLayoutClass } from '@/hooks/useLayoutClass';
 import { joinDetails } from '@/i18n/phrases';
 import { createThemedStyles } from '@/theme/theme';
 import { SPACING } from '@/theme/tokens';
 
+import type { HeroLayout } from './heroLayout';
 import { EditableRing } from '../ring/EditableRing';
 import { PlatterRing } from '../ring/PlatterRing';
 import { AppText } from '../ui/AppText';
@@ -39,7 +40,7 @@ function ServedWeight({ showsPerGuest }: { showsPerGuest?: boolean }): ReactNode
   const draft = useOpenDraft((openDraft) => openDraft);
   const styles = useStyles();
   const { formatWeight } = useFormatters();
-  const { isNarrow, isSingleColumn } = useLayoutClass();
+  const { isSingleColumn } = useLayoutClass();
   const servedWeightG = calculateServedWeightG(draft, useFruitsById());
   const perGuestText = t('studio.perGuest', { amount: formatWeight(servedWeightG / draft.guestCount, draft.units) });
   const style = isSingleColumn ? styles.fullWidth : layout.fill;
@@ -54,29 +55,24 @@ function ServedWeight({ showsPerGuest }: { showsPerGuest?: boolean }): ReactNode
 
   return (
     <View accessible style={style}>
-      <AppText variant={showsPerGuest && !isNarrow ? 'title' : 'heading'} color="onHero">
+      <AppText variant={showsPerGuest ? 'title' : 'heading'} color="onHero">
         {formatWeight(servedWeightG, draft.units)}
       </AppText>
       <AppText variant="caption" color="onHeroSecondary">
-        {joinDetails(t('studio.served'), showsPerGuest && !isNarrow && perGuestText)}
+        {joinDetails(t('studio.served'), showsPerGuest && perGuestText)}
       </AppText>
-      {showsPerGuest && isNarrow && (
-        <AppText variant="caption" color="onHeroSecondary">
-          {perGuestText}
-        </AppText>
-      )}
     </View>
   );
 }
 
-export function StudioHero({ ringSize }: { ringSize: number }): ReactNode {
+export function StudioHero({ ringSize, showsGuestRow }: HeroLayout): ReactNode {
   const styles = useStyles();
-  const isZonePanelOpen = useDraft((state) => state.isZonePanelOpen);
+  const { isNarrow } = useLayoutClass();
   return (
     <HeroCard style={styles.hero}>
       <EditableRing size={ringSize} />
-      <View style={[layout.spreadRow, styles.summary, isZonePanelOpen && styles.underPanel]}>
-        <ServedWeight showsPerGuest />
+      <View style={[layout.spreadRow, styles.summary, !showsGuestRow && styles.underPanel]}>
+        <ServedWeight showsPerGuest={!isNarrow} />
         <GuestStepper />
       </View>
     </HeroCard>

@@ -69,33 +69,35 @@ export function SwapSheet({ zoneId, onClose }: Props): ReactNode {
         </ButtonRow>
       }
     >
-      <AppText variant="smallStrong" color="textSecondary">
-        {t('swap.suggestions', { month: formatMonth(month), region: t(`regions.${region}`) })}
-      </AppText>
       {suggestions.length === 0 ? (
         <Notice tone="warning" icon="alert-circle" text={t('swap.none')} />
       ) : (
-        <RowCard>
-          {suggestions.map(({ fruit: newFruit, reason }) => (
-            <ListRow
-              key={newFruit.id}
-              leading={<FruitTile fruitId={newFruit.id} size={46} />}
-              title={newFruit.name}
-              details={[
-                t(`swap.reasons.${reason}`, { name }),
-                newFruit.role === 'garnish' && t('swap.garnish'),
-                ringFruitIds.includes(newFruit.id) && t('swap.alreadyOnRing'),
-              ]}
-              trailing={
-                <AppText variant="caption" color="textSecondary">
-                  {formatQuantityAfterSwap(newFruit)}
-                </AppText>
-              }
-              trailingIcon={isNarrow ? undefined : 'swap-horizontal'}
-              onPress={() => swapFruit(newFruit.id)}
-            />
-          ))}
-        </RowCard>
+        <>
+          <AppText variant="smallStrong" color="textSecondary">
+            {t('swap.suggestions', { month: formatMonth(month), region: t(`regions.${region}`) })}
+          </AppText>
+          <RowCard>
+            {suggestions.map(({ fruit: newFruit, reason }) => (
+              <ListRow
+                key={newFruit.id}
+                leading={<FruitTile fruitId={newFruit.id} size={46} />}
+                title={newFruit.name}
+                details={[
+                  t(`swap.reasons.${reason}`, { name }),
+                  newFruit.role === 'garnish' && t('swap.garnish'),
+                  ringFruitIds.includes(newFruit.id) && t('swap.alreadyOnRing'),
+                ]}
+                trailing={
+                  <AppText variant="caption" color="textSecondary">
+                    {formatQuantityAfterSwap(newFruit)}
+                  </AppText>
+                }
+                trailingIcon={isNarrow ? undefined : 'swap-horizontal'}
+                onPress={() => swapFruit(newFruit.id)}
+              />
+            ))}
+          </RowCard>
+        </>
       )}
     </Sheet>
   );

@@ -11,40 +11,30 @@ import {
 import ReorderableList from 'react-native-reorderable-list';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { clampNumber } from '@/domain/numbers';
 import { MAX_ZONE_COUNT } from '@/domain/platter';
 import { moveZone } from '@/domain/zones';
 import { useDraft, useDraftActions, useOpenDraft } from '@/hooks/runtime';
 import { useHasBeenIdle } from '@/hooks/useHasBeenIdle';
-import { SPACING } from '@/theme/tokens';
+import { useLayoutClass } from '@/hooks/useLayoutClass';
 
+import { calculateHeroLayout } from './heroLayout';
 import { SeasonNotice } from './SeasonNotice';
 import { CompactStudioHero, StudioHero } from './StudioHero';
 import { ZoneListFooter } from './ZoneListFooter';
 import { ZoneRow } from './ZoneRow';
-import { RING_MARGIN } from '../ring/EditableRing';
 import { layout } from '../ui/layout';
 import { useScreenContentStyle } from '../ui/screenContent';
 import { SectionHeading } from '../ui/Section';
 
 /** The rows that can be in view under the ring. */
 const FIRST_FRAME_ROW_COUNT = 2;
-const MIN_RING_SIZE = 150;
-const MAX_RING_SIZE = 400;
-const GUEST_ROW_HEIGHT = 80;
-
-/** The largest ring that fits the list's viewport, together with the guest row unless the zone panel is open. */
-function calculateRingSize(width: number, height: number, isZonePanelOpen: boolean): number {
-  const availableWidth = width - 2 * (SPACING.lg + SPACING.xs);
-  const availableHeight = height - SPACING.sm - (isZonePanelOpen ? 0 : GUEST_ROW_HEIGHT);
-  return clampNumber(Math.min(availableWidth, availableHeight) - 2 * RING_MARGIN, MIN_RING_SIZE, MAX_RING_SIZE);
-}
 
 type Props = { onSwap: (zoneId: string) => void };
 
 /** The Studio's scrolling content: the ring, then one reorderable row for each zone with its quantity. */
 export function ZoneList({ onSwap }: Props): ReactNode {
   const { width } = useWindowDimensions();
+  const { isSingleColumn } = useLayoutClass();
   const isMotionReduced = useReducedMotion();
   const { editZones } = useDraftActions();
   const isZonePanelOpen = useDraft((state) => state.isZonePanelOpen);
@@ -54,7 +44,8 @@ export function ZoneList({ onSwap }: Props): ReactNode {
 
   const showsAllRows = useHasBeenIdle();
   const zoneIds = useOpenDraft((draft) => draft.zones.map((zone) => zone.id));
-  const ringSize = calculateRingSize(width, viewportHeight, isZonePanelOpen);
+  const heroLayout = calculateHeroLayout({ width, height: viewportHeight, isSingleColumn, isZonePanelOpen });
+  const { collapseOffset } = heroLayout;
 
   const isListTouched = useSharedValue(false);
   const reorderGesture = Gesture.Pan()
@@ -65,7 +56,7 @@ export function ZoneList({ onSwap }: Props): ReactNode {
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => scrollOffset.set(contentOffset.y));
   useAnimatedReaction(
-    () => scrollOffset.get() > ringSize - RING_MARGIN,
+    () => scrollOffset.get() > collapseOffset,
     (isScrolledAway, wasScrolledAway) => {
       if (isScrolledAway !== (wasScrolledAway ?? false)) scheduleOnRN(setIsRingScrolledAway, isScrolledAway);
     },
@@ -96,7 +87,7 @@ export function ZoneList({ onSwap }: Props): ReactNode {
         )}
         ListHeaderComponent={
           <View style={layout.stack}>
-            <StudioHero ringSize={ringSize} />
+            <StudioHero {...heroLayout} />
             <SeasonNotice />
             <SectionHeading
               title={t('studio.whatToBuy')}

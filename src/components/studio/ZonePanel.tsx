@@ -2,6 +2,7 @@ import { t } from 'i18next';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { findTotalProblem } from '@/domain/designs';
 import type { Fruit } from '@/domain/fruit';
 import { MIN_SHARE_PCT, TOTAL_SHARE_PCT } from '@/domain/platter';
 import { isInSeason } from '@/domain/seasons';
@@ -11,7 +12,7 @@ import { useDraftActions, useFormatters, useOpenDraft } from '@/hooks/runtime';
 import { useDraftMonth } from '@/hooks/today';
 import { useLayoutClass } from '@/hooks/useLayoutClass';
 import { useChangeZoneShare, useFruitQuantity, useZoneFruit, useZoneSharePct } from '@/hooks/zones';
-import { formatZoneName } from '@/i18n/phrases';
+import { describeZoneProblem, formatZoneName } from '@/i18n/phrases';
 import { dismissConfirmation } from '@/stores/snackbar';
 import { SPACING } from '@/theme/tokens';
 
@@ -47,15 +48,21 @@ function FruitQuantity({ fruit }: { fruit: Fruit }): ReactNode {
 function ZoneShare({ zoneId }: { zoneId: string }): ReactNode {
   const sharePct = useZoneSharePct(zoneId);
   const totalPct = useOpenDraft((draft) => sumShares(draft.zones));
+  const totalProblem = useOpenDraft((draft) => findTotalProblem(draft.zones));
   const changeShare = useChangeZoneShare(zoneId);
 
   return (
     <Card style={[layout.spreadRow, styles.shareCard]}>
       <View style={layout.shrink}>
         <AppText variant="bodyStrong">{t('studio.zoneShare')}</AppText>
-        <AppText variant="caption" color={totalPct === TOTAL_SHARE_PCT ? 'textSecondary' : 'danger'}>
+        <AppText variant="caption" color={totalProblem ? 'danger' : 'textSecondary'}>
           {t('studio.total', { totalPct })}
         </AppText>
+        {totalProblem && (
+          <AppText variant="caption" color="danger">
+            {describeZoneProblem(totalProblem, 'short')}
+          </AppText>
+        )}
       </View>
       <Stepper
         label={t('studio.zoneShare')}
@@ -121,7 +128,7 @@ export function ZonePanel({ zoneId, onSwap }: Props): ReactNode {
       {fruit && !isInSeason(fruit, month) && (
         <Button isInRow variant="secondary" label={t('swap.action')} onPress={() => onSwap(zoneId)} />
       )}
-      <Button isInRow label={t('common.done')} onPress={closeZonePanel} />
+      <Button isInRow variant={fruit ? 'primary' : 'secondary'} label={t('common.done')} onPress={closeZonePanel} />
     </ButtonRow>
   );
 

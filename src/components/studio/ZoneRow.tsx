@@ -148,5 +148,5 @@ const styles = StyleSheet.create({
   summary: { flexGrow: 1, maxWidth: '100%', gap: 10 },
   badge: { top: -7, right: -7, transform: [{ scale: 0.85 }] },
   trailing: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  quantity: { minWidth: 60, alignItems: 'flex-end', paddingRight: 6 },
+  quantity: { minWidth: 84, alignItems: 'flex-end', paddingRight: 6 },
 });

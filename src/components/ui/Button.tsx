@@ -37,7 +37,13 @@ export function Button({ label, onPress, variant = 'primary', icon, isCompact, i
       aria-label={label}
       onPress={() => onPress()}
       disabled={disabled}
-      style={[styles.button, isCompact ? styles.compact : styles.regular, styles[variant], isInRow && styles.inRow]}
+      style={[
+        styles.button,
+        isCompact ? styles.compact : styles.regular,
+        styles[variant],
+        isInRow && styles.inRow,
+        isInRow && variant === 'primary' && styles.primaryInRow,
+      ]}
     >
       {icon && <Icon name={icon} size={18} color={LABEL_COLORS[variant]} />}
       <AppText
@@ -62,6 +68,7 @@ const useStyles = createThemedStyles((colors) => ({
   regular: { minHeight: 48, borderRadius: RADIUS.control, paddingHorizontal: SPACING.lg },
   compact: { borderRadius: RADIUS.card, paddingHorizontal: 14 },
   inRow: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: SPACING.md },
+  primaryInRow: { flexGrow: 3 },
   primary: { minWidth: 84, backgroundColor: colors.action },
   secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border },
   danger: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border },

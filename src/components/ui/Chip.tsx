@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type DimensionValue } from 'react-native';
 
-import { useLayoutClass } from '@/hooks/useLayoutClass';
 import { createThemedStyles } from '@/theme/theme';
 import { RADIUS, SPACING } from '@/theme/tokens';
 
@@ -19,8 +18,8 @@ type Props = Pick<TouchableProps, 'aria-label'> & {
   icon?: IconName;
   trailingIcon?: IconName;
   leading?: ReactNode;
-  /** Takes an equal part of a wrapping row. */
-  isInGrid?: boolean;
+  /** Makes the chip grow from this width, to fill a wrapping row together with its siblings. */
+  flexBasis?: DimensionValue;
 };
 
 export function Chip({
@@ -30,21 +29,21 @@ export function Chip({
   icon,
   trailingIcon,
   leading,
-  isInGrid,
+  flexBasis,
   ...touchableProps
 }: Props): ReactNode {
   const styles = useStyles();
-  const { isNarrow } = useLayoutClass();
+  const isStretched = flexBasis !== undefined;
   const color = isSelected ? 'onAction' : 'text';
   return (
     <Touchable
       role={role}
       aria-label={label}
       aria-checked={role === 'button' ? undefined : isSelected}
-      style={[styles.target, isInGrid && (isNarrow ? styles.wideCell : styles.cell)]}
+      style={[styles.target, isStretched && { flexGrow: 1, flexBasis }]}
       {...touchableProps}
     >
-      <View style={[styles.pill, isInGrid && styles.cellPill, isSelected && styles.selected]}>
+      <View style={[styles.pill, isStretched && styles.stretchedPill, isSelected && styles.selected]}>
         {leading}
         {icon && <Icon name={icon} size={16} color={color} />}
         <AppText variant="smallStrong" color={color} isCentered style={layout.shrink}>
@@ -80,16 +79,14 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.md + 2,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.pill,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  cell: { flexGrow: 1, flexBasis: '22%' },
-  wideCell: { flexGrow: 1, flexBasis: '30%' },
-  cellPill: { paddingHorizontal: 0 },
+  stretchedPill: { paddingHorizontal: SPACING.xs },
   selected: { borderColor: colors.action, backgroundColor: colors.action },
   bar: { flexGrow: 0, flexShrink: 0 },
   barContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },

@@ -7,6 +7,7 @@ type Props<Value> = {
   label: string;
   options: readonly Value[];
   value: Value;
+  isFullWidth?: boolean;
   getLabel: (option: Value) => string;
   onChange: (value: Value) => void;
 };
@@ -16,6 +17,7 @@ export function ChipGroup<Value extends string>({
   label,
   options,
   value,
+  isFullWidth,
   getLabel,
   onChange,
 }: Props<Value>): ReactNode {
@@ -26,6 +28,7 @@ export function ChipGroup<Value extends string>({
           key={option}
           role="radio"
           label={getLabel(option)}
+          flexBasis={isFullWidth ? 'auto' : undefined}
           isSelected={option === value}
           onPress={() => onChange(option)}
         />

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import { useEffect, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { dismissActionFailure } from '@/stores/snackbar';
@@ -14,6 +14,8 @@ import { Overlay } from './Overlay';
 type Props = {
   title: string;
   message: string;
+  /** Emphasized text under the message. */
+  note?: string | null;
   /** The dialog's buttons. */
   children: ReactNode;
   /** Absent while the dialog cannot be dismissed. */
@@ -21,7 +23,7 @@ type Props = {
 };
 
 /** Open while it is mounted. */
-export function Dialog({ title, message, children, onDismiss }: Props): ReactNode {
+export function Dialog({ title, message, note, children, onDismiss }: Props): ReactNode {
   const styles = useStyles();
   // A Retry must not outlive the confirmation that it needs.
   useEffect(() => dismissActionFailure, []);
@@ -42,9 +44,14 @@ export function Dialog({ title, message, children, onDismiss }: Props): ReactNod
           <AppText role="heading" variant="title">
             {title}
           </AppText>
-          <AppText color="textSecondary" style={styles.message}>
-            {message}
-          </AppText>
+          <View style={styles.message}>
+            <AppText color="textSecondary">{message}</AppText>
+            {note && (
+              <AppText variant="smallStrong" color="warning">
+                {note}
+              </AppText>
+            )}
+          </View>
           {children}
         </ScrollView>
       </Animated.View>
@@ -81,5 +88,5 @@ const useStyles = createThemedStyles((colors) => ({
     overflow: 'hidden',
   },
   content: { gap: SPACING.sm, padding: 20 },
-  message: { marginBottom: SPACING.sm },
+  message: { gap: SPACING.sm, marginBottom: SPACING.sm },
 }));

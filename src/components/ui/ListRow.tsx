@@ -14,6 +14,8 @@ type Props = Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-busy' | 'disab
   title: string;
   /** One or more lines under the title. Absent lines are skipped. */
   details?: string | (string | false | null)[];
+  /** A last line that needs attention. */
+  warning?: string | false | null;
   icon?: IconName;
   leading?: ReactNode;
   /** A value or a control. It moves under the text when the row is too narrow for both. */
@@ -27,6 +29,7 @@ type Props = Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-busy' | 'disab
 export function ListRow({
   title,
   details = [],
+  warning,
   icon,
   leading,
   trailing,
@@ -42,7 +45,7 @@ export function ListRow({
     <>
       {leading}
       {icon && !isSingleColumn && (
-        <View style={[layout.centered, styles.iconCircle]}>
+        <View style={[layout.centered, styles.iconCircle, isDestructive && styles.destructiveCircle]}>
           <Icon name={icon} color={isDestructive ? 'danger' : 'brand'} />
         </View>
       )}
@@ -60,6 +63,11 @@ export function ListRow({
                   {line}
                 </AppText>
               ),
+          )}
+          {warning && (
+            <AppText variant="tag" color="warning" style={styles.warning}>
+              {warning}
+            </AppText>
           )}
         </View>
         {trailing}
@@ -80,6 +88,8 @@ const useStyles = createThemedStyles((colors) => ({
   row: { minHeight: 60, paddingHorizontal: 14, paddingVertical: SPACING.sm + 1 },
   text: { flexGrow: 1, flexBasis: 60 },
   textWithDetails: { flexBasis: 106 },
+  warning: { marginTop: 2 },
   fullWidthText: { width: '100%' },
   iconCircle: { width: 40, height: 40, borderRadius: RADIUS.pill, backgroundColor: colors.tagFill },
+  destructiveCircle: { backgroundColor: colors.dangerFill },
 }));

@@ -13,18 +13,24 @@ import { layout } from './layout';
 type Props = {
   icon: IconName;
   text: string;
+  numberOfLines?: number;
   tone?: 'brand' | 'warning';
   action?: { label: string; onPress: () => void };
 };
 
-export function Notice({ icon, text, tone = 'brand', action }: Props): ReactNode {
+export function Notice({ icon, text, numberOfLines, tone = 'brand', action }: Props): ReactNode {
   const styles = useStyles();
   const { isSingleColumn } = useLayoutClass();
   return (
     <View style={[!isSingleColumn && layout.tightRow, styles.notice, styles[tone]]}>
       <View style={[layout.row, styles.message, !isSingleColumn && layout.fill]}>
         <Icon name={icon} color={tone} />
-        <AppText variant="small" color={tone === 'warning' ? 'warning' : 'text'} style={layout.fill}>
+        <AppText
+          variant="small"
+          color={tone === 'warning' ? 'warning' : 'text'}
+          numberOfLines={numberOfLines}
+          style={layout.fill}
+        >
           {text}
         </AppText>
       </View>

@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
+import { useLayoutClass } from '@/hooks/useLayoutClass';
 import { dismissSnackbar, useSnackbarStore } from '@/stores/snackbar';
 import { createThemedStyles } from '@/theme/theme';
 import { MOTION_DURATION_MS, RADIUS, SPACING } from '@/theme/tokens';
@@ -20,6 +21,7 @@ type Props = { position: { top: number } | { bottom: number } };
 /** Shows the current message. An error stays until the user retries or dismisses it. */
 export function Snackbar({ position }: Props): ReactNode {
   const styles = useStyles();
+  const { isSingleColumn } = useLayoutClass();
   const message = useSnackbarStore((state) => state.message);
 
   useEffect(() => {
@@ -30,6 +32,7 @@ export function Snackbar({ position }: Props): ReactNode {
 
   if (!message) return null;
   const { text, isError, action } = message;
+  const accentColor = isError ? 'onHero' : 'heroAccent';
 
   function runAction(): void {
     dismissSnackbar();
@@ -42,16 +45,16 @@ export function Snackbar({ position }: Props): ReactNode {
       <Animated.View
         role="alert"
         entering={FadeIn.duration(MOTION_DURATION_MS)}
-        style={[layout.tightRow, styles.snackbar]}
+        style={[layout.tightRow, styles.snackbar, isError && styles.error]}
       >
-        <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} color={isError ? 'badge' : 'heroAccent'} />
+        <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} color={accentColor} />
         <View style={styles.content}>
-          <AppText variant="small" color="onHero" style={styles.text}>
+          <AppText variant="small" color="onHero" style={[styles.text, isSingleColumn && styles.fullWidthText]}>
             {text}
           </AppText>
           {action && (
             <Touchable onPress={runAction} style={[layout.centered, styles.action]}>
-              <AppText variant="smallStrong" color="heroAccent">
+              <AppText variant="smallStrong" color={accentColor}>
                 {action.label}
               </AppText>
             </Touchable>
@@ -79,11 +82,13 @@ const useStyles = createThemedStyles((colors) => ({
     paddingRight: SPACING.xs,
     borderRadius: RADIUS.control,
     borderWidth: 1,
-    borderColor: colors.heroStart,
+    borderColor: colors.heroControl,
     backgroundColor: colors.snackbar,
     boxShadow: '0 4px 16px #0A141040',
   },
+  error: { backgroundColor: colors.errorSnackbar },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
-  text: { flexGrow: 1, flexBasis: 70, paddingVertical: SPACING.md },
+  text: { flexGrow: 1, flexBasis: 70, paddingVertical: SPACING.md, paddingRight: SPACING.sm },
+  fullWidthText: { flexBasis: '100%' },
   action: { flexShrink: 1, paddingHorizontal: SPACING.sm },
 }));

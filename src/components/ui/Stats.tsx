@@ -37,7 +37,7 @@ export function Stats({ stats, isSequence }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', gap: 2, paddingHorizontal: SPACING.sm, paddingVertical: SPACING.md },
-  row: { flexDirection: 'row' },
+  card: { alignItems: 'center', gap: SPACING.md, paddingHorizontal: SPACING.sm, paddingVertical: SPACING.md },
+  row: { flexDirection: 'row', gap: 2 },
   stat: { flexGrow: 1 },
 });

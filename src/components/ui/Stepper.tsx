@@ -25,12 +25,23 @@ type Props = {
   suffix?: string;
   caption?: string;
   isOnHero?: boolean;
+  isSmall?: boolean;
   /** Receives an updater, so that presses faster than the rendering all count. */
   onChange: (getValue: (currentValue: number) => number) => void;
 };
 
 /** The buttons repeat while held, and a tap on the number lets the user type it. */
-export function Stepper({ label, value, min, max, suffix = '', caption, isOnHero, onChange }: Props): ReactNode {
+export function Stepper({
+  label,
+  value,
+  min,
+  max,
+  suffix = '',
+  caption,
+  isOnHero,
+  isSmall,
+  onChange,
+}: Props): ReactNode {
   const { formatNumber } = useFormatters();
   const [isTyping, setIsTyping] = useState(false);
   const [heldStep, setHeldStep] = useState<Step | null>(null);
@@ -65,7 +76,8 @@ export function Stepper({ label, value, min, max, suffix = '', caption, isOnHero
   function renderStepButton(step: Step): ReactNode {
     return (
       <IconButton
-        variant={isOnHero ? 'hero' : 'outlined'}
+        variant={isOnHero ? 'hero' : 'tinted'}
+        isSmall={isSmall}
         icon={step > 0 ? 'add' : 'remove'}
         label={t(step > 0 ? 'common.increase' : 'common.decrease', { label })}
         disabled={!canStep(value, step)}
@@ -84,7 +96,7 @@ export function Stepper({ label, value, min, max, suffix = '', caption, isOnHero
         aria-label={`${label}: ${valueText}`}
         accessibilityHint={t('common.typeNumberHint')}
         onPress={() => setIsTyping(true)}
-        style={[layout.centered, styles.value]}
+        style={[layout.centered, !isSmall && styles.value]}
       >
         <AppText variant={isOnHero ? 'title' : 'heading'} color={isOnHero ? 'onHero' : 'text'}>
           {valueText}
@@ -112,6 +124,6 @@ export function Stepper({ label, value, min, max, suffix = '', caption, isOnHero
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center' },
-  value: { paddingHorizontal: 4 },
-  caption: { marginTop: -3, paddingHorizontal: 4 },
+  value: { paddingHorizontal: 7 },
+  caption: { marginTop: -3 },
 });

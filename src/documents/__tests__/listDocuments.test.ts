@@ -1,7 +1,7 @@
 import { brunch, buildList, dessert, updateFirstItem } from '@/domain/shopping/__tests__/listFixtures';
 import { addTextItem } from '@/domain/shopping/textItems';
 
-import { describeListCost, renderListSheet, renderListText } from '../listDocuments';
+import { renderListSheet, renderListText } from '../listDocuments';
 import { buildDocumentContext, ESCAPED_MARKUP_NAME, MARKUP_NAME, stripTags } from './documentFixtures';
 
 const context = buildDocumentContext();
@@ -45,23 +45,21 @@ describe('renderListText', () => {
   });
 });
 
-describe('describeListCost', () => {
-  test('is absent until a price is set', () => {
-    expect(describeListCost(list, context)).toBeNull();
-  });
-
-  test('is the total when all fruit has a price', () => {
-    expect(describeListCost(buildList([brunch]), pricedContext)).toBe('Total $4.98');
-  });
-
-  test('says how much fruit has no price', () => {
-    expect(describeListCost(list, pricedContext)).toBe('Total $4.98 · 1 fruit not priced');
-  });
-});
-
 describe('renderListSheet', () => {
   test('has the platters and the total under the name', () => {
     expect(stripTags(renderListSheet(list, pricedContext))).toContain('Saturday Brunch and Dessert · Total $4.98');
+  });
+
+  test('has no total until a price is set', () => {
+    expect(renderListSheet(list, context)).not.toContain('Total');
+  });
+
+  test('says how much fruit has no price', () => {
+    expect(renderListSheet(list, pricedContext)).toContain('Total $4.98 · 1 fruit not priced');
+  });
+
+  test('has only the total when all fruit has a price', () => {
+    expect(renderListSheet(buildList([brunch]), pricedContext)).toContain('Total $4.98</p>');
   });
 
   test('has a row for each item', () => {

@@ -29,8 +29,8 @@ function renderSheet(overrides = {}) {
 describe('buildPrepContent', () => {
   test.each([
     [10, 'metric', 'One 30 cm tray', '1,000 g of cut fruit'],
-    [10, 'imperial', 'One 12 in tray', '2 lb 3 oz of cut fruit'],
-    [60, 'metric', '2 trays of 46 cm', '3,000 g of cut fruit on each'],
+    [10, 'imperial', 'One 12-inch tray', '2 lb 3 oz of cut fruit'],
+    [60, 'metric', '2 × 46 cm trays', '3,000 g of cut fruit on each'],
   ])('describes the trays for %i guests in %s as %j', (guestCount, units, traysTitle, traysDetails) => {
     expect(buildContent({ guestCount, units })).toMatchObject({ traysTitle, traysDetails });
   });
@@ -69,8 +69,8 @@ describe('buildPrepContent', () => {
   });
 
   test.each([
-    ['metric', '2 hours, or 1 hour above 32 °C'],
-    ['imperial', '2 hours, or 1 hour above 90 °F'],
+    ['metric', '2 hours, or 1 hour above 32\u00A0°C'],
+    ['imperial', '2 hours, or 1 hour above 90\u00A0°F'],
   ])('gives the time limit in %s as %j', (units, expected) => {
     expect(buildContent({ units }).notes.find((note) => note.kind === 'safety').text).toContain(expected);
   });

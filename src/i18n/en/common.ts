@@ -45,18 +45,18 @@ export const errors = {
     message: 'Nothing was deleted. Check that your phone has free space, then try again.',
   },
   crash: { title: 'Something went wrong', message: 'Your saved platters and lists are safe.' },
-  loadFailed: { title: 'This didn’t load', message: 'Your data is still on this phone. Try again.' },
+  loadFailed: { title: 'This didn’t load', message: 'Your data is still on this phone.' },
   nameLength: 'Enter a name of 1 to {{max}} characters.',
   newerDatabase: {
     title: 'Update Rondelle to continue',
-    message: 'Your data was saved by a newer version of the app. It is untouched, and opens once you update.',
+    message: 'Your data was saved by a newer version and is untouched. Get the update from your phone’s app store.',
   },
   notFound: {
     page: 'Page not found',
     platter: 'Platter not found',
     list: 'List not found',
     fruit: 'Fruit not found',
-    message: 'It may have been deleted, or the link is wrong.',
+    message: 'It was deleted, or the link is wrong.',
     goHome: 'Go to My Platters',
   },
   notRemembered: 'Your last change may be lost if the app closes. Is your phone full?',
@@ -90,7 +90,7 @@ export const regions = {
 export const units = { title: 'Units', metric: 'Metric', imperial: 'Imperial' } as const;
 
 export const unitLabels = {
-  each: { name: 'Each', per: 'each', size: 'about {{weight}} each' },
+  each: { name: 'Each', per: 'each', size: 'about {{weight}} each', size_short: '~{{weight}} each' },
   punnet: { name: 'Punnet', per: 'per punnet', size: '{{weight}} punnets', noun_one: 'punnet', noun_other: 'punnets' },
   bunch: { name: 'Bunch', per: 'per bunch', size: '{{weight}} bunches', noun_one: 'bunch', noun_other: 'bunches' },
   bag: { name: 'Bag', per: 'per bag', size: '{{weight}} bags', noun_one: 'bag', noun_other: 'bags' },

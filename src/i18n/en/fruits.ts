@@ -7,6 +7,7 @@ export const fruits = {
     oneMonth: 'in {{month}}',
   },
   backIn: 'Back in {{month}}',
+  bestFrom: 'Best from {{month}}',
   categories: {
     berry: 'Berry',
     citrus: 'Citrus',
@@ -40,10 +41,10 @@ export const fruits = {
 export const shopUnit = {
   count_one: '{{count}} shop size',
   count_other: '{{count}} shop sizes',
-  invalidGrams: 'Enter whole grams, like 450, up to {{max}}.',
+  invalidGrams: 'Enter whole grams from 1 to {{max}}.',
   invalidPrice: 'Enter a price like {{example}}, with no thousands separator.',
   invalidWeight: 'Enter a weight above 0, like 1.5, up to {{max}}.',
-  noPrice: 'no price yet',
+  noPrice: 'no price',
   optional: 'Optional',
   price: 'Price {{perUnit}} ({{currencyCode}})',
   reset: 'Reset',

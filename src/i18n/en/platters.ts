@@ -19,7 +19,7 @@ export const platters = {
   new: 'New platter',
   noMatch: 'No platters match',
   openCopy: 'Open copy',
-  recoveredDraft: 'A platter has unsaved changes.',
+  recoveredDraft: 'Not saved yet: {{name}}',
   search: 'Search by name',
   select: 'Select',
   selectedCount: '{{selectedCount}} selected',

@@ -1,11 +1,11 @@
 export const prep = {
   title: 'Prep plan',
   trays_one: 'One {{diameter}} tray',
-  trays_other: '{{count}} trays of {{diameter}}',
+  trays_other: '{{count}} × {{diameter}} trays',
   trayWeight_one: '{{weight}} of cut fruit',
   trayWeight_other: '{{weight}} of cut fruit on each',
   centimeters: '{{diameterCm}} cm',
-  inches: '{{diameterIn}} in',
+  inches: '{{diameterIn}}-inch',
   ripening: 'Buy early to ripen',
   ripeningDays: 'If firm, {{minDays}} to {{maxDays}} days on the counter',
   stages: { dayBefore: 'The day before', onTheDay: 'On the day', lastMinute: 'Just before serving' },
@@ -19,12 +19,12 @@ export const prep = {
   safety: {
     title: 'Two hours on the table',
     text: 'Cut fruit can stay out for 2 hours, or 1 hour above {{temperature}}. Keep it covered and chilled until then.',
-    temperature: { metric: '32 °C', imperial: '90 °F' },
+    temperature: { metric: '32\u00A0°C', imperial: '90\u00A0°F' },
   },
   cautions: {
     choking: {
       title: 'Children under 5',
-      text: 'They can choke on {{fruits}}. Remove any stones and cut their fruit lengthwise into small pieces.',
+      text: 'They can choke on {{fruits}}. Cut them lengthwise into small pieces and remove any pits.',
     },
     latexAllergy: { title: 'Latex allergy', text: 'Guests with this allergy can react badly to {{fruits}}.' },
     pollenAllergy: { title: 'Pollen allergy', text: 'Raw {{fruits}} can make the mouth itch or swell.' },

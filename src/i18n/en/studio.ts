@@ -22,8 +22,10 @@ export const studio = {
   prepPlanDetails: 'Trays, timing and a sheet to print',
   problems: {
     emptyZone: 'A zone needs fruit',
+    emptyZone_short: 'Needs fruit',
     overAllocated: '{{differencePct}}% too much',
     underAllocated: '{{differencePct}}% left to share',
+    underAllocated_short: '{{differencePct}}% left',
   },
   purchaseWeight: 'before cutting',
   removeZone: 'Remove zone',
