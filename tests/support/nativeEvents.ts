@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Image } from 'react-native';
+import { Image } from 'expo-image';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -59,7 +59,7 @@ export function getCapturedImages() {
 }
 
 export async function loadImages(images = getCapturedImages()) {
-  images.forEach((image) => fireEvent(image, 'load'));
+  images.forEach((image) => fireEvent(image, 'display'));
   await flushUpdates();
 }
 

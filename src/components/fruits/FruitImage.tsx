@@ -1,6 +1,6 @@
 import { hsl } from 'd3-color';
 import type { ReactNode } from 'react';
-import { Image, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { getFruitArt } from '@/catalog/fruitArt';
 import { getFruit } from '@/domain/fruit';
@@ -8,6 +8,7 @@ import { useFruitsById } from '@/hooks/fruits';
 import { useColors, useThemeName } from '@/theme/theme';
 import { RADIUS } from '@/theme/tokens';
 
+import { Bitmap } from '../ui/Bitmap';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 
@@ -18,14 +19,7 @@ const IMAGE_TO_TILE_RATIO = 0.86;
 type ImageProps = { fruitId: string; size: number; onLoad?: () => void };
 
 export function FruitImage({ fruitId, size, onLoad }: ImageProps): ReactNode {
-  return (
-    <Image
-      source={getFruitArt(fruitId).portraitImage}
-      fadeDuration={0}
-      onLoad={onLoad}
-      style={{ width: size, height: size }}
-    />
-  );
+  return <Bitmap source={getFruitArt(fruitId).portraitImage} onLoad={onLoad} style={{ width: size, height: size }} />;
 }
 
 type TileProps = {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MINT_IMAGE } from '@/catalog/fruitArt';
 import { PLATE_COLORS } from '@/catalog/plateColors';
@@ -14,6 +14,7 @@ import { RADIUS } from '@/theme/tokens';
 import { positionSquare } from './RingCanvas';
 import { RingPlate } from './RingPlate';
 import { ZonePieces } from './ZonePieces';
+import { Bitmap } from '../ui/Bitmap';
 import { layout } from '../ui/layout';
 
 type Props = {
@@ -64,9 +65,7 @@ export function PlatterRing({ zones, size, detail = 'thumbnail', hasEmptyBowl, i
         )}
       <View style={styles.bowlShadow}>
         <View style={[layout.fill, layout.centered, styles.bowl, { borderWidth: size / 70 }]}>
-          {!hasEmptyBowl && (
-            <Image source={MINT_IMAGE} fadeDuration={0} onLoad={getLoadHandler('mint')} style={styles.mint} />
-          )}
+          {!hasEmptyBowl && <Bitmap source={MINT_IMAGE} onLoad={getLoadHandler('mint')} style={styles.mint} />}
         </View>
       </View>
     </View>

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { Image, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { getFruitArt } from '@/catalog/fruitArt';
@@ -8,6 +8,7 @@ import { useLoadTracker } from '@/hooks/useLoadTracker';
 import { MOTION_DURATION_MS } from '@/theme/tokens';
 
 import { positionSquare } from './RingCanvas';
+import { Bitmap } from '../ui/Bitmap';
 
 type Props = { fruitId: string; sweepAngle: number; detail: RingDetail; isAnimated?: boolean; onLoad?: () => void };
 
@@ -24,10 +25,9 @@ export const ZonePieces = memo(function ZonePieces({
   const getLoadHandler = useLoadTracker(placements.length, onLoad);
 
   const pieces = placements.map((placement, index) => (
-    <Image
+    <Bitmap
       key={index}
       source={pieceImage}
-      fadeDuration={0}
       onLoad={getLoadHandler(index)}
       style={[positionSquare(placement, placement.size), { transform: [{ rotate: `${placement.rotation}rad` }] }]}
     />
