@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { memo, type ComponentProps, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ComponentProps, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { SourceStatus } from '@/domain/shopping/contributions';
@@ -74,9 +74,12 @@ type Props = {
 
 export function ItemList({ list: { id: listId, items, units }, sources, onOpenItem, onAddItem }: Props): ReactNode {
   const updateItem = useUpdateShoppingItem(listId);
-  const openItems = items.filter((item) => !item.checked);
-  const checkedItems = items.filter((item) => item.checked);
-  const { isFinished } = calculateListProgress(items);
+  // A row shows its check mark first, and moves to the other card in the next render.
+  const deferredItems = useDeferredValue(items);
+  const checkedItemIds = new Set(deferredItems.filter((item) => item.checked).map((item) => item.id));
+  const openItems = items.filter((item) => !checkedItemIds.has(item.id));
+  const checkedItems = items.filter((item) => checkedItemIds.has(item.id));
+  const { isFinished } = calculateListProgress(deferredItems);
   const hasStatusRow = isFinished || items.length === 0;
 
   function toggleItem({ id: itemId, checked }: ShoppingItem): void {
