@@ -1,6 +1,6 @@
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
-import { etag,RETAINED_304_HEADERS } from 'hono/etag';
+import { etag, RETAINED_304_HEADERS } from 'hono/etag';
 
 import type { SeasonEntry } from './overridesFile';
 import { SEASON_OVERRIDES_PATH } from '../../src/domain/seasonApi';

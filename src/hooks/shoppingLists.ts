@@ -35,6 +35,7 @@ export function useShoppingLists(): PagedQueryResult<ListWithPlatters> {
     ...createPagedQuery(OVERVIEW_QUERY_KEY, (page) => listShoppingLists(database, page)),
     // Checking an item must not reload every list.
     subscribed: !isListOpen,
+    gcTime: Infinity,
   });
 }
 

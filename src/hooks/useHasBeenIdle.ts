@@ -1,7 +1,5 @@
 import { startTransition, useEffect, useState } from 'react';
 
-const IDLE_TIMEOUT_MS = 1000;
-
 /**
  * False until the JavaScript thread has been idle once since the mount or the last change of `resetKey`. Content that
  * is out of view depends on it, so that it does not delay the content in view.
@@ -10,9 +8,7 @@ export function useHasBeenIdle(resetKey = ''): boolean {
   const [idleKey, setIdleKey] = useState<string | null>(null);
 
   useEffect(() => {
-    const callbackId = requestIdleCallback(() => startTransition(() => setIdleKey(resetKey)), {
-      timeout: IDLE_TIMEOUT_MS,
-    });
+    const callbackId = requestIdleCallback(() => startTransition(() => setIdleKey(resetKey)));
     return () => cancelIdleCallback(callbackId);
   }, [resetKey]);
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { enterText, pressButton, pressCheckbox } from '../support/actions';
+import { enterText, pressButton, pressCheckbox, pressRadio, pressTab } from '../support/actions';
 import { buildPlatter } from '../support/fixtures';
 import { openFruitPicker } from '../support/flows';
 import { launchApp, launchStudio } from '../support/launchApp';
@@ -60,6 +60,16 @@ describe('the grid', () => {
     await pressCheckbox('Melon');
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('4 fruits');
+  });
+
+  test('the result count is not announced on another tab', async () => {
+    await pressCheckbox('In season now');
+    await pressTab('Settings');
+    await pressButton('Region');
+
+    await pressRadio('Australia and New Zealand');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Region');
   });
 
   test('search, category and season combine', async () => {

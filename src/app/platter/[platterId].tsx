@@ -6,9 +6,10 @@ import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import type { Platter } from '@/domain/platter';
-import { navigateBack, navigateToTab, useOpenPlatter } from '@/hooks/navigation';
+import { navigateBack, navigateToTab } from '@/hooks/navigation';
 import { usePlatter } from '@/hooks/platters';
 import { useRuntime } from '@/hooks/runtime';
+import { useOpenPlatter } from '@/hooks/studioNavigation';
 import { hasUnsavedChanges } from '@/stores/draft';
 
 /** The target of a link to a platter. It opens the platter in the Studio. */

@@ -2,9 +2,9 @@ import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
 
 import type { Platter } from '@/domain/platter';
-import { useOpenPlatter } from '@/hooks/navigation';
 import { useDeletePlatter, useDuplicatePlatter, useToggleFavorite } from '@/hooks/platters';
 import { useFindListNamesUsingPlatter } from '@/hooks/shoppingLists';
+import { useOpenPlatter } from '@/hooks/studioNavigation';
 import { formatList } from '@/i18n/phrases';
 import { showSnackbar } from '@/stores/snackbar';
 

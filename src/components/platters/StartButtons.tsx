@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 
-import { useStartPlatter } from '@/hooks/navigation';
+import { useStartPlatter } from '@/hooks/studioNavigation';
 
 import { Button } from '../ui/Button';
 

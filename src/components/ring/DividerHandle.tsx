@@ -50,14 +50,14 @@ export function DividerHandle({
 }: Props): ReactNode {
   const styles = useStyles();
   const drag = useSharedValue<Drag | null>(null);
-  const orbitRadius = (RIM_RADIUS * ringSize) / 2;
+  const rimRadius = (RIM_RADIUS * ringSize) / 2;
 
   // With no minimum distance, this gesture activates before the scroll view's and cancels it.
   const dragGesture = Gesture.Pan()
     .withTestId(`${edge}-divider`)
     .minDistance(0)
     .onBegin(({ absoluteX, absoluteY }) => {
-      const offset = convertPolarToPoint(angle, orbitRadius);
+      const offset = convertPolarToPoint(angle, rimRadius);
       const ringCenter = { x: absoluteX - offset.x, y: absoluteY - offset.y };
       drag.set({
         ...range,
@@ -85,16 +85,16 @@ export function DividerHandle({
       scheduleOnRN(onDragEnd);
     });
 
-  const orbitStyle = useAnimatedStyle(() => {
+  const positionStyle = useAnimatedStyle(() => {
     const currentDrag = drag.get();
     const handleAngle = currentDrag ? currentDrag.startAngle + currentDrag.deltaPct * currentDrag.anglePerPct : angle;
-    const { x, y } = convertPolarToPoint(handleAngle, orbitRadius);
+    const { x, y } = convertPolarToPoint(handleAngle, rimRadius);
     return { transform: [{ translateX: x }, { translateY: y }, { rotate: `${handleAngle}rad` }] };
   });
 
   return (
     <GestureDetector gesture={dragGesture}>
-      <Animated.View testID={`${edge}-divider`} style={[layout.centered, styles.target, orbitStyle]}>
+      <Animated.View testID={`${edge}-divider`} style={[layout.centered, styles.target, positionStyle]}>
         <View style={[layout.centered, styles.knob]}>
           <Icon name="code" size={15} color="onHero" />
         </View>

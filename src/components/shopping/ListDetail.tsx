@@ -37,13 +37,13 @@ export function ListDetail({ list, platters }: ListWithPlatters): ReactNode {
   const hasManualItems = getManualItems(list.items).length > 0;
   const openItem = list.items.find((item) => item.id === openItemId);
   const closeItem = (): void => setOpenItemId(null);
-  const closeQuestion = (): void => setIsAskingAboutManualItems(false);
+  const closeDialog = (): void => setIsAskingAboutManualItems(false);
 
   function runRecalculation(options: { keepsManualQuantities: boolean }): void {
     updateList(
       (stored, context) => recalculateList(stored, options, context),
       () => {
-        closeQuestion();
+        closeDialog();
         showSnackbar({ text: t('shopping.recalculated') });
       },
     );
@@ -87,7 +87,7 @@ export function ListDetail({ list, platters }: ListWithPlatters): ReactNode {
       {openItem?.kind === 'text' && <TextItemSheet listId={list.id} item={openItem} onClose={closeItem} />}
       {isAddingItem && <NewTextItemSheet listId={list.id} onClose={() => setIsAddingItem(false)} />}
       {isAskingAboutManualItems && (
-        <ManualQuantitiesDialog list={list} platters={platters} onChoose={runRecalculation} onCancel={closeQuestion} />
+        <ManualQuantitiesDialog list={list} platters={platters} onChoose={runRecalculation} onCancel={closeDialog} />
       )}
     </>
   );

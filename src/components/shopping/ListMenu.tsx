@@ -30,10 +30,16 @@ export function ListMenu({ list, platters, sources }: Props): ReactNode {
   const [openOverlay, setOpenOverlay] = useState<'sources' | 'rename' | 'delete' | null>(null);
   const closeOverlay = (): void => setOpenOverlay(null);
 
+  const hasItems = list.items.length > 0;
+  const printItem: MenuItem = {
+    title: t('print.action'),
+    icon: 'print-outline',
+    onPress: () => printDocument(renderListSheet(list, context)),
+  };
   const menuItems: MenuItem[] = [
     { title: t('shopping.sources'), icon: 'pie-chart-outline', onPress: () => setOpenOverlay('sources') },
     { title: t('shopping.rename'), icon: 'pencil-outline', onPress: () => setOpenOverlay('rename') },
-    { title: t('print.action'), icon: 'print-outline', onPress: () => printDocument(renderListSheet(list, context)) },
+    ...(hasItems ? [printItem] : []),
     {
       title: t('shopping.delete'),
       icon: 'trash-outline',
@@ -52,7 +58,7 @@ export function ListMenu({ list, platters, sources }: Props): ReactNode {
       <IconButton
         icon="share-outline"
         label={t('shopping.share')}
-        disabled={list.items.length === 0}
+        disabled={!hasItems}
         onPress={() => shareText(renderListText(list, context))}
       />
       <IconButton

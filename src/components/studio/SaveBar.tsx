@@ -42,7 +42,8 @@ export function SaveBar(): ReactNode {
 
   return (
     <View style={[layout.wrappingRow, styles.bar]}>
-      <View accessible style={isStacked ? [layout.wrappingRow, styles.fullWidth] : layout.fill}>
+      {/* Yoga keeps the flex basis of a mounted view, so each arrangement has its own view. */}
+      <View key={String(isStacked)} accessible style={isStacked ? [layout.wrappingRow, styles.fullWidth] : layout.fill}>
         <View style={styles.total}>
           {!problem && <Icon name="checkmark-circle" color="action" />}
           <AppText

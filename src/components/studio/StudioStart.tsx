@@ -1,8 +1,8 @@
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 
-import { useOpenPlatter } from '@/hooks/navigation';
 import { usePlatters } from '@/hooks/platters';
+import { useOpenPlatter } from '@/hooks/studioNavigation';
 
 import { PlatterRow } from '../platters/PlatterRow';
 import { StartButtons } from '../platters/StartButtons';

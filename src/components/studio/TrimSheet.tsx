@@ -25,7 +25,7 @@ import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Sheet } from '../ui/Sheet';
 
-function MixPreview({
+function DesignPreview({
   design,
   caption,
   showsCost,
@@ -94,9 +94,9 @@ export function TrimSheet({ draft, onClose }: Props): ReactNode {
       }
     >
       <Card style={styles.comparison}>
-        <MixPreview design={draft} caption={t('trim.before')} showsCost={hasPrices} />
+        <DesignPreview design={draft} caption={t('trim.before')} showsCost={hasPrices} />
         <Icon name="arrow-forward" color="action" />
-        <MixPreview design={{ ...draft, zones }} caption={t('trim.after')} showsCost={hasPrices} />
+        <DesignPreview design={{ ...draft, zones }} caption={t('trim.after')} showsCost={hasPrices} />
       </Card>
       {optionalFruitIds.length > 0 && (
         <Card style={layout.tightStack}>

@@ -27,7 +27,7 @@ import { useScreenContentStyle } from '../ui/screenContent';
 import { SectionHeading } from '../ui/Section';
 
 /** The rows that can be in view under the ring. */
-const FIRST_FRAME_ROW_COUNT = 2;
+const INITIAL_ROW_COUNT = 2;
 
 type Props = { onSwap: (zoneId: string) => void };
 
@@ -79,7 +79,7 @@ export function ZoneList({ onSwap }: Props): ReactNode {
     <View style={layout.fill} onLayout={handleLayout}>
       <ReorderableList
         ref={listRef}
-        data={showsAllRows ? zoneIds : zoneIds.slice(0, FIRST_FRAME_ROW_COUNT)}
+        data={showsAllRows ? zoneIds : zoneIds.slice(0, INITIAL_ROW_COUNT)}
         keyExtractor={(zoneId) => zoneId}
         initialNumToRender={MAX_ZONE_COUNT}
         renderItem={({ item: zoneId, index }) => (

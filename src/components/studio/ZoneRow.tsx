@@ -5,8 +5,8 @@ import type { SharedValue } from 'react-native-reanimated';
 
 import { type Fruit } from '@/domain/fruit';
 import { isInSeason } from '@/domain/seasons';
-import { useOpenFruitPicker } from '@/hooks/navigation';
 import { useDraftActions, useFormatters, useOpenDraft } from '@/hooks/runtime';
+import { useOpenFruitPicker } from '@/hooks/studioNavigation';
 import { useDraftMonth } from '@/hooks/today';
 import { useLayoutClass } from '@/hooks/useLayoutClass';
 import { useZoneAccessibilityActions } from '@/hooks/useZoneAccessibilityActions';

@@ -1,7 +1,7 @@
 import { Image, type ImageProps } from 'expo-image';
 import type { ReactNode } from 'react';
 
-type Props = Pick<ImageProps, 'source' | 'style'> & { onLoad?: () => void };
+type Props = Pick<ImageProps, 'style'> & { source: number; onLoad?: () => void };
 
 /**
  * A decorative bundled image. A ring shows one file at many sizes, so each file is cached in memory at its own size and
@@ -11,6 +11,7 @@ export function Bitmap({ source, style, onLoad }: Props): ReactNode {
   return (
     <Image
       source={source}
+      recyclingKey={String(source)}
       cachePolicy="memory"
       allowDownscaling={false}
       loading="eager"

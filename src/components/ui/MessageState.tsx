@@ -14,7 +14,7 @@ type Props = {
   illustration?: ReactNode;
   title: string;
   message: string;
-  /** The ways forward. */
+  /** Action buttons. */
   children?: ReactNode;
 };
 

@@ -3,6 +3,7 @@ import { AccessibilityInfo, Keyboard, KeyboardAvoidingView, Pressable, StyleShee
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ScreenFocusContext } from '@/hooks/screenFocus';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { acceptTap } from '@/stores/doubleTaps';
@@ -12,7 +13,6 @@ import { createThemedStyles } from '@/theme/theme';
 import { MOTION_DURATION_MS, SPACING } from '@/theme/tokens';
 
 import { layout } from './layout';
-import { ScreenFocusContext } from './screenContent';
 import { Snackbar } from './Snackbar';
 
 /**

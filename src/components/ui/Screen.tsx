@@ -3,13 +3,14 @@ import { useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ScreenFocusContext } from '@/hooks/screenFocus';
 import { useHasOverlay } from '@/stores/overlays';
 import { dismissActionFailure } from '@/stores/snackbar';
 import { createThemedStyles } from '@/theme/theme';
 import { SPACING } from '@/theme/tokens';
 
 import { layout } from './layout';
-import { ContentInsetContext, ScreenFocusContext, useScreenContentStyle } from './screenContent';
+import { ContentInsetContext, useScreenContentStyle } from './screenContent';
 import { Snackbar } from './Snackbar';
 
 type Props = {

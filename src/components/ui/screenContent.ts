@@ -3,9 +3,6 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { SPACING } from '@/theme/tokens';
 
-/** False inside a screen that is mounted but not shown. */
-export const ScreenFocusContext = createContext(true);
-
 /** The part of the bottom safe-area inset that a screen's content scrolls under. */
 export const ContentInsetContext = createContext(0);
 
