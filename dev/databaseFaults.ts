@@ -11,6 +11,7 @@ export function injectDatabaseFault(executeSql: SqlExecutor, fault: Fault): SqlE
   return (sql, params) => {
     if (fault === 'newerDatabase' && sql === 'PRAGMA user_version') return Promise.resolve([[MIGRATIONS.length + 1]]);
     if (fault === 'stalledRead' && READS_LISTS.test(sql)) return new Promise(() => undefined);
+    if (fault === 'stalledWrite' && sql === 'commit') return new Promise(() => undefined);
 
     const shouldFail =
       fault === 'open' ||

@@ -4,7 +4,7 @@ export type SeasonScenario = (typeof SEASON_SCENARIOS)[number];
 const SAMPLES = ['everyday', 'extreme'] as const;
 export type SampleName = (typeof SAMPLES)[number];
 
-const FAULTS = ['open', 'newerDatabase', 'read', 'stalledRead', 'write', 'crash'] as const;
+const FAULTS = ['open', 'newerDatabase', 'read', 'stalledRead', 'write', 'stalledWrite', 'crash'] as const;
 export type Fault = (typeof FAULTS)[number];
 
 const TEXT_SCALES = ['1.3', '2'] as const;

@@ -42,7 +42,10 @@ defineScene('my platters', async (page, captureScreen) => {
   await captureScreen('shopping-picker');
   await pressControl(page, 'New list');
   await captureScreen('shopping-name');
-  await openApp(page);
+});
+
+defineScene('duplicate', async (page, captureScreen) => {
+  await openApp(page, { sample: 'everyday' });
   await pressControl(page, 'More for Sunday brunch');
   await pressControl(page, 'Duplicate');
   await captureScreen('platters-duplicated');

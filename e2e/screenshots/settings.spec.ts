@@ -47,3 +47,10 @@ defineScene('your data', async (page, captureScreen) => {
   await pressControl(page, 'Restore');
   await captureScreen('data-restoring');
 });
+
+defineScene('running erase', async (page, captureScreen) => {
+  await openApp(page, { sample: 'everyday', fault: 'stalledWrite' }, '/your-data');
+  await pressControl(page, /^Erase all data/);
+  await pressControl(page, 'Erase everything');
+  await captureScreen('data-erasing');
+});

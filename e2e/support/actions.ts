@@ -107,6 +107,7 @@ export async function pickBackupFile(page, text) {
 export async function eraseAllData(page) {
   await pressControl(page, /^Erase all data/);
   await pressControl(page, 'Erase everything');
+  await page.getByText('All data was erased').waitFor({ timeout: 120_000 });
   await openTab(page, 'Settings');
   await pressControl(page, /^Your data/);
 }

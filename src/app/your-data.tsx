@@ -1,10 +1,10 @@
 import { t } from 'i18next';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
+import { EraseRow } from '@/components/settings/EraseRow';
 import { RestoreRow } from '@/components/settings/RestoreRow';
 import { AppText } from '@/components/ui/AppText';
 import { RowCard } from '@/components/ui/Card';
-import { ConfirmDeletionDialog } from '@/components/ui/Dialog';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Icon } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/layout';
@@ -13,26 +13,18 @@ import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Section } from '@/components/ui/Section';
 import { MAX_BACKUP_SIZE_MB } from '@/domain/backup';
-import { navigateBack, navigateHome } from '@/hooks/navigation';
-import { useEraseUserData, useExportBackup } from '@/hooks/userData';
+import { navigateBack } from '@/hooks/navigation';
+import { useExportBackup } from '@/hooks/userData';
 import { showSnackbar } from '@/stores/snackbar';
 
 export default function YourDataScreen(): ReactNode {
   const exportBackup = useExportBackup();
-  const eraseUserData = useEraseUserData();
-  const [isConfirmingErase, setIsConfirmingErase] = useState(false);
 
   function startExport(): void {
     exportBackup(undefined, (outcome) => {
       if (outcome === 'tooLarge')
         showSnackbar({ text: t('data.exportTooLarge', { maxSizeMb: MAX_BACKUP_SIZE_MB }), isError: true });
     });
-  }
-
-  function finishErase(): void {
-    setIsConfirmingErase(false);
-    navigateHome();
-    showSnackbar({ text: t('data.erased') });
   }
 
   return (
@@ -60,24 +52,9 @@ export default function YourDataScreen(): ReactNode {
           </RowCard>
         </Section>
         <RowCard>
-          <ListRow
-            isDestructive
-            icon="trash-outline"
-            title={t('data.erase')}
-            details={t('data.eraseDetails')}
-            onPress={() => setIsConfirmingErase(true)}
-          />
+          <EraseRow />
         </RowCard>
       </ScreenScrollView>
-      {isConfirmingErase && (
-        <ConfirmDeletionDialog
-          title={t('data.confirmErase.title')}
-          message={t('data.confirmErase.message')}
-          confirmLabel={t('data.confirmErase.action')}
-          onConfirm={() => eraseUserData(undefined, finishErase)}
-          onCancel={() => setIsConfirmingErase(false)}
-        />
-      )}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { useIsMutating } from '@tanstack/react-query';
 import { t } from 'i18next';
 
 import { findPlatter } from '@/db/repositories/platters';
@@ -86,11 +87,18 @@ export function useRestoreBackup(onProgress: (fraction: number | null) => void):
   });
 }
 
+const ERASE_MUTATION_KEY = ['eraseUserData'];
+
+export function useIsErasingUserData(): boolean {
+  return useIsMutating({ mutationKey: ERASE_MUTATION_KEY }) > 0;
+}
+
 export function useEraseUserData(): Action {
   const { locale, deleteTemporaryFiles } = useServices();
   const { database, queryClient, draftStore, preferencesStore, catalogFiltersStore } = useRuntime();
 
   return useAction({
+    mutationKey: ERASE_MUTATION_KEY,
     async run() {
       deleteTemporaryFiles();
       await eraseUserData(database, findRegionForCountry(locale.regionCode));

@@ -32,8 +32,8 @@ function RestoreDialog({ backup, onClose }: { backup: Backup; onClose: () => voi
 
   if (progress !== null) {
     return (
-      <Dialog title={t('data.restoring.title')} message={t('data.restoring.message')}>
-        <ProgressBar fraction={progress} label={t('data.restoring.title')} />
+      <Dialog title={t('data.restoring')} message={t('data.keepOpen')}>
+        <ProgressBar fraction={progress} label={t('data.restoring')} />
       </Dialog>
     );
   }

@@ -43,7 +43,8 @@ export const data = {
       'It is from {{time}} and holds {{contents}}. Nothing on this phone is deleted, and anything newer stays as it is.',
     action: 'Restore',
   },
-  restoring: { title: 'Restoring…', message: 'Keep Rondelle open until this finishes.' },
+  restoring: 'Restoring…',
+  keepOpen: 'Keep Rondelle open until this finishes.',
   restored: 'Restored {{contents}}',
   nothingNewer: 'Restored. Your platters and lists were already up to date.',
   restoreFailed: 'Couldn’t restore the backup. Nothing was changed.',
@@ -98,6 +99,7 @@ export const data = {
       'Every platter, shopping list, shop size and setting on this phone is deleted. Only a backup can bring them back.',
     action: 'Erase everything',
   },
+  erasing: 'Erasing…',
   erased: 'All data was erased',
 } as const;
 
