@@ -15,6 +15,7 @@ export const test = baseTest.extend({
 
     await runTest(page);
 
+    // React logs the error that the dev option `fault=crash` throws.
     expect(problems.filter((problem) => !problem.includes('Injected fault: crash'))).toEqual([]);
   },
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { enterText, pressAndroidBack, pressButton } from '../support/actions';
 import { GARDEN_PARTY } from '../support/fixtures';
-import { chooseMenuItem, openFruitPicker, submitName } from '../support/flows';
+import { chooseMenuItem, eraseAllData, openFruitPicker, submitName } from '../support/flows';
 import { launchApp, launchList, launchStudio } from '../support/launchApp';
 import { getButton, getHeading, getSelectedTabName, queryButton } from '../support/queries';
 
@@ -113,4 +113,14 @@ test('Back goes from a new list to the list of lists', async () => {
 
   expect(getHeading('Shopping')).toBeOnTheScreen();
   expect(getButton('Saturday market')).toBeOnTheScreen();
+});
+
+test('Back does not close the dialog of a running erase', async () => {
+  const { database } = await launchApp({ url: '/your-data' });
+  database.blockStatements(/^commit/);
+  await eraseAllData();
+
+  await pressAndroidBack();
+
+  expect(getHeading('Erasing…')).toBeOnTheScreen();
 });

@@ -85,6 +85,7 @@ describe('my shop’s size and price', () => {
     await pressButton('Close');
 
     expect(screen.getByText('Total $4.00')).toBeOnTheScreen();
+    expect(screen.getByText('1 fruit not priced')).toBeOnTheScreen();
     expect(screen.queryByText('A pack size has changed')).not.toBeOnTheScreen();
   });
 

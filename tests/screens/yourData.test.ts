@@ -75,6 +75,7 @@ describe('export', () => {
     expect(getItemTexts('Red grapes')).toContain('manual');
     expect(getCheckbox('Kiwi')).toBeChecked();
     expect(screen.getByText('Total $9.00')).toBeOnTheScreen();
+    expect(screen.getByText('1 fruit not priced')).toBeOnTheScreen();
   });
 
   test('reports a failure', async () => {

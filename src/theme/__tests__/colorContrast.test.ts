@@ -27,6 +27,7 @@ const ICON_BACKGROUNDS = {
   onAction: ['warning', 'danger'],
   onHero: ['handle', 'heroControl'],
   onPlate: ['badge'],
+  badge: ['heroEnd'],
 };
 
 function listPairs(backgroundsByForeground) {
